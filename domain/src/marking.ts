@@ -1,0 +1,78 @@
+export const MARKS = { correct: 3, wrong: -1, skipped: 0 } as const;
+
+/** An option's index, or null for no answer. */
+export type Choice = number | null;
+/** The right option's index, or null for a voided question. */
+export type Key = number | null;
+export type Verdict = keyof typeof MARKS | 'voided';
+
+export interface Counts {
+  correct: number;
+  wrong: number;
+  skipped: number;
+}
+
+export function verdictOf(choice: Choice, key: Key): Verdict {
+  if (key === null) return 'voided';
+  if (choice === null) return 'skipped';
+  return choice === key ? 'correct' : 'wrong';
+}
+
+export const scoreOf = ({ correct, wrong }: Counts): number => correct * MARKS.correct + wrong * MARKS.wrong;
+
+/** numerator ÷ denominator as a percentage to two decimals, rounded half up in integers. */
+export const percentage = (numerator: number, denominator: number): number =>
+  Math.floor((20_000 * numerator + denominator) / (2 * denominator)) / 100;
+
+/** From 0 to 100, or null when nothing was attempted. */
+export const accuracyOf = (correct: number, attempted: number): number | null =>
+  attempted === 0 ? null : percentage(correct, attempted);
+
+export const formatAccuracy = (accuracy: number | null): string =>
+  accuracy === null ? '—' : `${Number(accuracy.toFixed(1))}%`;
+
+export const isWeak = ({ correct, attempted }: { correct: number; attempted: number }): boolean =>
+  2 * correct < attempted;
+
+/** Answered and right counts by topic id. */
+export type TopicTallies = Record<string, [attempted: number, correct: number]>;
+
+/** What marking needs to know of a question. `sectionIndex` is its section's place in the paper. */
+export interface KeyedQuestion {
+  key: Key;
+  sectionIndex: number;
+  topicId: string;
+}
+
+export interface Marks extends Counts {
+  score: number;
+  sections: Counts[];
+  topics: TopicTallies;
+}
+
+export function markPaper(questions: KeyedQuestion[], choices: Choice[]): Marks {
+  const marks: Marks = { correct: 0, wrong: 0, skipped: 0, score: 0, sections: [], topics: {} };
+  questions.forEach(({ key, sectionIndex, topicId }, position) => {
+    const section = (marks.sections[sectionIndex] ??= { correct: 0, wrong: 0, skipped: 0 });
+    const verdict = verdictOf(choices[position] ?? null, key);
+    if (verdict === 'voided') return;
+    marks[verdict] += 1;
+    section[verdict] += 1;
+    if (verdict === 'skipped') return;
+    const tally = (marks.topics[topicId] ??= [0, 0]);
+    tally[0] += 1;
+    if (verdict === 'correct') tally[1] += 1;
+  });
+  marks.score = scoreOf(marks);
+  return marks;
+}
+
+/** Adds `change` into `tallies`, or takes it away when `sign` is −1. */
+export function addTallies(tallies: TopicTallies, change: TopicTallies, sign: 1 | -1 = 1): TopicTallies {
+  for (const [topicId, [attempted, correct]] of Object.entries(change)) {
+    const tally = (tallies[topicId] ??= [0, 0]);
+    tally[0] += sign * attempted;
+    tally[1] += sign * correct;
+  }
+  return tallies;
+}
