@@ -228,4 +228,4 @@
   options: ['laid, lain, lay', 'laid, laid, lay', 'lay, laid, laid', 'laid, lain, laid']
   answer: A
   explanation: |
-    'Lay, laid, laid' takes an object, whereas 'lie, lay, lain' does not. He laid the maps (object), they have lain there (no object), and he lay down (no object, past tense). 'Laid, lain, laid' fails at the last step, where nothing is being put down.
+    The verb 'lay' (past and participle 'laid') takes an object, whereas 'lie' (past 'lay', participle 'lain') does not. He laid the maps (object), they have lain there (no object), and he lay down (no object, past tense). 'Laid, lain, laid' fails at the last step, where nothing is being put down.

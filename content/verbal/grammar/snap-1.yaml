@@ -85,15 +85,15 @@
   stem: |
     Choose the part of the sentence that contains an error.
 
-    Although the train / was two hours late, / but we reached the hall / before the ceremony.
+    Although the train was late, / we reached the hall in time / and did not missed / any of the ceremony.
   options:
-    - 'Although the train'
-    - 'was two hours late'
-    - 'but we reached the hall'
-    - 'before the ceremony'
+    - 'Although the train was late'
+    - 'we reached the hall in time'
+    - 'and did not missed'
+    - 'any of the ceremony'
   answer: C
   explanation: |
-    'Although' already joins the two clauses, so the main clause cannot begin with 'but' as well: write 'we reached the hall'. 'Was two hours late' is correct, since a measure of time can stand directly before 'late'.
+    'Did' already marks the past tense, so the verb after it takes its base form: write 'did not miss'. 'In time' may look like a slip for 'on time', but it correctly means early enough.
 - id: grammar-snap-1-10
   difficulty: 2
   stem: |
