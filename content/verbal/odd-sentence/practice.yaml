@@ -247,11 +247,11 @@
     2. That an organ serves a purpose today does not show that it arose for that purpose.
     3. To read a structure's origin from its present use is thus to mistake the latest tenant for the builder.
     4. They were probably useful for warmth or display, and were only later pressed into service for flight.
-    5. The fit between a modern bird's feathers and the demands of flight is so close that engineers study it when designing wings.
+    5. Birds spend hours preening, since feathers serve their purpose in flight only while their fine structure is kept in order.
   options: ['Sentence 2', 'Sentence 3', 'Sentence 4', 'Sentence 5']
   answer: D
   explanation: |
-    Sentences 2, 1, 4 and 3, in that order, separate a structure's origin from its present use, with feathers as the example. Sentence 5 admires the present use and moves on to engineering; it draws no inference about origins for the others to correct. Sentence 3 looks foreign because of its tenant and builder, but the metaphor simply restates sentence 2 as a conclusion.
+    Sentences 2, 1, 4 and 3, in that order, separate a structure's origin from its present use, with feathers as the example. Sentence 5 repeats 'structure' and 'purpose', but it is about the daily upkeep of feathers and says nothing of how an organ arose. Sentence 3 looks foreign because of its tenant and builder, but the metaphor simply restates sentence 2 as a conclusion.
 - id: odd-sentence-practice-19
   difficulty: 3
   stem: |

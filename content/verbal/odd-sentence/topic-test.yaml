@@ -3,7 +3,7 @@
   stem: |
     Four of these five jumbled sentences can be arranged into a coherent paragraph. Choose the one that does not belong.
 
-    1. A camel's hump does not hold water, as many people believe.
+    1. Contrary to popular belief, a camel's hump does not hold water.
     2. As the fat is used up, the hump shrinks and may flop to one side.
     3. It is actually a store of fat.
     4. The animal draws on this reserve when food is scarce.
@@ -59,7 +59,7 @@
   stem: |
     Four of these five jumbled sentences can be arranged into a coherent paragraph. Choose the one that does not belong.
 
-    1. Onion prices are politically sensitive because the vegetable is used in so many kitchens.
+    1. Farmers in some districts prefer red onions to white because cooks like their sharper taste.
     2. When onion prices soar, farmers everywhere decide to plant more onions.
     3. The glut drives prices down, persuading the same farmers to plant less the next season.
     4. That retreat creates a fresh shortage, and the cycle begins again.
@@ -67,7 +67,7 @@
   options: ['Sentence 1', 'Sentence 2', 'Sentence 4', 'Sentence 5']
   answer: A
   explanation: |
-    Sentences 2, 5, 3 and 4, in that order, trace a cycle in which farmers' responses to prices cause the next swing. Sentence 1 says why the prices matter politically, which is no stage of the cycle. Sentence 5 does not mention prices, but it creates 'the glut' of sentence 3.
+    Sentences 2, 5, 3 and 4, in that order, trace a cycle in which farmers' responses to prices cause the next swing. Sentence 1 also concerns what farmers plant, but the choice between varieties is no stage of the cycle. Sentence 5 does not mention prices, but it creates 'the glut' of sentence 3.
 - id: odd-sentence-topic-test-06
   difficulty: 2
   stem: |
