@@ -1,5 +1,7 @@
 /** What the question page shows and reports. Plain JSON, since it crosses into the phone's WebView. */
 
+import type { Scheme } from '../look';
+
 export interface PageSet {
   id: string;
   passage: string;
@@ -35,7 +37,7 @@ export interface QuestionPageView {
   /** Options cannot be chosen. A reveal implies this. */
   disabled?: boolean;
   reveal?: PageReveal | null;
-  theme: 'light' | 'dark';
+  theme: Scheme;
   /** 1 is 16-point text. */
   textScale: number;
   /** Questions to typeset while idle: usually the next and the previous. */

@@ -1,0 +1,1 @@
+export { QUESTION_DOCUMENT } from './document.generated.js';
