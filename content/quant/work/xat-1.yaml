@@ -1,0 +1,16 @@
+- id: work-xat-1-01
+  difficulty: 2
+  stem: |
+    Every shirt in a workshop is cut (6 minutes), then stitched (10 minutes) and then packed (4 minutes). There is one worker for each stage, who handles one shirt at a time, and shirts may wait between stages. By how much will a second, equally fast stitcher, working on separate shirts, shorten the least time needed for an order of 25 shirts?
+  options: ['100 minutes', '96 minutes', '125 minutes', '120 minutes']
+  answer: B
+  explanation: |
+    With one stitcher, the first shirt takes 20 minutes and the others follow every 10, making 260. With two, cutting becomes the slowest stage, so the others follow every 6 minutes, making 164. The saving is 96 minutes. 120 minutes assumes a shirt every 5 minutes, which the cutter cannot supply.
+- id: work-xat-1-02
+  difficulty: 2
+  stem: |
+    A solid iron cuboid block 20 cm high stands on the floor of an empty rectangular tank 50 cm deep. A steady tap brings the water level to the top of the block in 3 minutes, and fills the tank in a further 18 minutes. How long would the tap take to fill the tank without the block?
+  options: ['30 minutes', '21 minutes', '45 minutes', '24 minutes']
+  answer: A
+  explanation: |
+    Above the block the water covers the whole cross-section, and it rises 30 cm in 18 minutes. Without the block all 50 cm would fill at that pace, in 30 minutes. 21 minutes ignores the space that the block takes up.
