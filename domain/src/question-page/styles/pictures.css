@@ -48,6 +48,7 @@
 }
 figcaption {
   min-height: 24px;
+  margin-bottom: 2px;
   padding-right: 28px;
   font-size: 0.9em;
   font-weight: 700;
@@ -62,7 +63,7 @@ figcaption span,
   display: flex;
   flex-wrap: wrap;
   gap: 0 14px;
-  margin: 2px 0 6px;
+  margin-bottom: 6px;
   font-size: 0.8125em;
 }
 .legend svg {

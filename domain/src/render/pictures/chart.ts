@@ -20,9 +20,17 @@ function describe({ type, labels, series }: Chart): string {
   return `${KINDS[type].name}. ${readings.join(' ')}`;
 }
 
-function legend({ type, series, title }: Chart): string {
+function caption({ title = '', unit, series }: Chart): string {
+  // A lone series has no legend, so it is named here unless the title names it.
+  const names = series.length === 1 ? series.map(({ name }) => name) : [];
+  const notes = [...names.filter((name) => !title.toLowerCase().includes(name.toLowerCase())), unit];
+  const note = notes.filter(Boolean).join(', ');
+  return `<figcaption>${escapeHtml(title)}${note && ` <span>(${escapeHtml(note)})</span>`}</figcaption>`;
+}
+
+function legend({ type, series }: Chart): string {
+  if (series.length === 1) return '';
   const keys = series.map(({ name }, index) => {
-    if (series.length === 1) return title?.toLowerCase().includes(name.toLowerCase()) ? '' : escapeHtml(name);
     const swatch =
       type === 'line'
         ? trace(
@@ -38,7 +46,5 @@ function legend({ type, series, title }: Chart): string {
 
 export function chartHtml(chart: Chart): string {
   const { height, content } = KINDS[chart.type].draw(chart);
-  const unit = chart.unit ? ` <span>(${escapeHtml(chart.unit)})</span>` : '';
-  const caption = `<figcaption>${escapeHtml(chart.title ?? '')}${unit}</figcaption>`;
-  return caption + legend(chart) + svg({ x: 0, y: 0, width: WIDTH, height }, describe(chart), content);
+  return caption(chart) + legend(chart) + svg({ x: 0, y: 0, width: WIDTH, height }, describe(chart), content);
 }

@@ -4,11 +4,12 @@ import { arcPoints, polar, polyline, sum, text, widest, WIDTH } from './svg';
 
 const LABEL_HEIGHT = 31;
 const LEADER = 16;
+const UNIT_SIGNS = new Map(Object.entries({ '%': '%', degrees: '°' }));
 
 /** Each slice is named beside it, so the pie needs no legend. */
-export function pieChart({ labels, series, unit }: Chart) {
+export function pieChart({ labels, series, unit = '' }: Chart) {
   const values = series[0]?.values ?? [];
-  const printed = values.map((value) => (unit === '%' ? `${value}%` : String(value)));
+  const printed = values.map((value) => `${value}${UNIT_SIGNS.get(unit) ?? ''}`);
   const radius = Math.max(40, Math.min(76, WIDTH / 2 - LEADER - widest([...labels, ...printed])));
   const turn = (2 * Math.PI) / sum(values);
   const slices = values.map((value, index) => {
