@@ -71,17 +71,17 @@
 - id: reasoning-practice-06
   difficulty: 2
   stem: |
-    After a state made helmets compulsory, the number of motorcyclists admitted to its hospitals with injuries from crashes went up, although the number of crashes was unchanged and helmets are known to protect riders.
+    A tiffin service in Nagpur reorganised its routes, and every customer now receives lunch earlier than before. Its customers are the same people, and complaining is no easier than it was. Yet complaints about late delivery have gone up.
 
     Which of the following, if true, best explains the rise?
   options:
-    - 'Many riders bought their helmets only after the police began to levy fines.'
-    - 'Many riders who disliked wearing helmets now travel to work by bus instead.'
-    - 'Many riders who would earlier have been admitted now walk away unhurt.'
-    - 'Many riders who would earlier have died on the spot now survive with injuries.'
+    - 'The service now spends less on fuel, but has not passed the saving on to its customers.'
+    - 'The service now covers its routes with fewer riders, each of whom carries more boxes.'
+    - 'The service now delivers sooner than its rivals, as most of its customers are aware.'
+    - 'The service now promises a much earlier delivery time, which it often fails to meet.'
   answer: D
   explanation: |
-    Helmets can turn deaths, which never reach a ward, into injuries, which do. Admissions then rise with no extra crashes. Riders walking away unhurt is also a benefit of helmets, but it would lower admissions and deepen the puzzle.
+    Lateness is judged against what was promised. If the promised time has moved forward by more than the actual time, lunch can arrive earlier and yet be late more often. Fewer riders with heavier loads suggests slower delivery, but we are told that every lunch now arrives earlier, and being quicker than rivals only deepens the puzzle.
 - id: reasoning-practice-07
   difficulty: 2
   stem: |
@@ -268,7 +268,7 @@
     - 'The agency has looks and talent rated by separate panels, and neither panel is told of the other''s ratings.'
   answer: C
   explanation: |
-    If either quality is enough for entry, a plain actor on the books must be talented whereas a handsome one need not be. Selection alone then produces the pattern, even if the qualities are unrelated among aspirants. A few actors with both do not refute a tendency, and easier work for the good-looking would, if anything, help the columnist.
+    If either quality is enough for entry, a plain actor on the books must be talented whereas a handsome one need not be. Selection alone then produces the pattern, even if the qualities are unrelated among aspirants. A few actors with both do not refute a tendency, and better prospects for the good-looking would, if anything, help the columnist.
 - id: reasoning-practice-20
   difficulty: 3
   stem: |
