@@ -163,15 +163,15 @@
     - id: reading-cat-2-s3-4
       difficulty: 3
       stem: |
-        The last sentence implies that such a survey would
+        Read with the two sentences before it, the last sentence faults such a survey chiefly because it would
       options:
-        - 'understate the grocer''s charges, which are concealed in the prices of his goods.'
+        - 'understate the grocer''s losses, which are greater than those that the app has to bear.'
         - 'overstate the app''s risks, which are spread over a much larger number of borrowers.'
         - 'overlook that one kind of credit expands in hardship while the other contracts.'
         - 'overlook that one kind of credit travels with the borrower while the other does not.'
       answer: C
       explanation: |
-        The sentence follows the contrast between an app that lowers the limit when earnings stop and a grocer who raises it. The error is to think them the same product. Hidden charges would only alter the price comparison, and portability is the earlier point from which the author turns with "But".
+        The sentence follows the contrast between an app that lowers the limit when earnings stop and a grocer who raises it. The error is to think them the same product. The two lenders' losses are never compared, and portability is the earlier point from which the author turns with "But".
 - id: reading-cat-2-s4
   passage: |
     A painting hangs in a gallery for forty years, admired by all. A chemist then finds in it a pigment unavailable in the supposed artist's lifetime, and it is carried down to the basement. Not a brushstroke has altered. To the cynic, the episode proves that the admiration was snobbery all along: if the picture was beautiful on Monday it is beautiful on Tuesday, and people who really cared about art would leave it where it was.
