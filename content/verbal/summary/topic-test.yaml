@@ -11,7 +11,7 @@
     - 'The harm that followed the vultures'' decline showed that unloved species can be vital.'
   answer: D
   explanation: |
-    The paragraph traces the consequences of losing an unattractive bird to show its importance. Dogs multiplied after the decline and did not cause it, and the drug was given to cattle alone.
+    The paragraph traces the consequences of losing an unattractive bird to show its importance. Dogs multiplied after the decline and did not cause it, and nothing suggests that the drug was given to dogs.
 - id: summary-topic-test-02
   difficulty: 1
   stem: |
