@@ -165,7 +165,7 @@ button[aria-disabled='true'] {
   overflow: auto;
   touch-action: pan-x pan-y;
 }
-.stage .picture {
+.zoom .stage .picture {
   flex: none;
   width: calc(min(100%, max(280px, 70vh * var(--aspect))) * var(--zoom));
   max-width: none;
