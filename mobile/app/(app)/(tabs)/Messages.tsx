@@ -1,0 +1,5 @@
+import { MessagesScreen } from '@/components/features/messages/MessagesScreen';
+
+export function Messages() {
+  return <MessagesScreen />;
+}

@@ -1,0 +1,5 @@
+import { SettingsScreen } from '@/components/features/settings/SettingsScreen';
+
+export function Settings() {
+  return <SettingsScreen />;
+}

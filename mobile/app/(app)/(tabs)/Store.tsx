@@ -1,0 +1,5 @@
+import { StoreScreen } from '@/components/features/store/StoreScreen';
+
+export function Store() {
+  return <StoreScreen />;
+}

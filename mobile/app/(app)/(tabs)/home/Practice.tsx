@@ -1,0 +1,5 @@
+import { PracticeScreen } from '@/components/features/practice/PracticeScreen';
+
+export function Practice() {
+  return <PracticeScreen />;
+}

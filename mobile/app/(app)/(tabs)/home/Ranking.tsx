@@ -1,0 +1,5 @@
+import { RankingScreen } from '@/components/features/ranking/RankingScreen';
+
+export function Ranking() {
+  return <RankingScreen />;
+}

@@ -1,0 +1,5 @@
+import { TestsScreen } from '@/components/features/tests/TestsScreen';
+
+export function Tests() {
+  return <TestsScreen />;
+}

@@ -1,0 +1,5 @@
+import { TrackerScreen } from '@/components/features/tracker/TrackerScreen';
+
+export function Tracker() {
+  return <TrackerScreen />;
+}

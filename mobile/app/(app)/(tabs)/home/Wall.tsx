@@ -1,0 +1,5 @@
+import { WallScreen } from '@/components/features/wall/WallScreen';
+
+export function Wall() {
+  return <WallScreen />;
+}

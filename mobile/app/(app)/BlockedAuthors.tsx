@@ -1,0 +1,5 @@
+import { BlockedAuthorsScreen } from '@/components/features/wall/BlockedAuthorsScreen';
+
+export function BlockedAuthors() {
+  return <BlockedAuthorsScreen />;
+}

@@ -1,0 +1,5 @@
+import { BookmarksScreen } from '@/components/features/practice/BookmarksScreen';
+
+export function Bookmarks() {
+  return <BookmarksScreen />;
+}

@@ -1,0 +1,5 @@
+import { DailyFourScreen } from '@/components/features/practice/DailyFourScreen';
+
+export function DailyFour() {
+  return <DailyFourScreen />;
+}

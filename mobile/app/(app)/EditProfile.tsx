@@ -1,0 +1,5 @@
+import { EditProfileScreen } from '@/components/features/settings/EditProfileScreen';
+
+export function EditProfile() {
+  return <EditProfileScreen />;
+}

@@ -1,0 +1,5 @@
+import { NotebookScreen } from '@/components/features/practice/NotebookScreen';
+
+export function Notebook() {
+  return <NotebookScreen />;
+}

@@ -1,0 +1,5 @@
+import { ProfileSetupScreen } from '@/components/features/auth/ProfileSetupScreen';
+
+export function ProfileSetup() {
+  return <ProfileSetupScreen />;
+}

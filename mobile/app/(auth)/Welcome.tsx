@@ -1,0 +1,5 @@
+import { WelcomeScreen } from '@/components/features/auth/WelcomeScreen';
+
+export function Welcome() {
+  return <WelcomeScreen />;
+}

@@ -1,0 +1,4 @@
+/** Mounted once while a user is signed in. */
+export function PushBridge() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { Screen, ScreenHeader } from '@/components/layout';
+
+export function BookmarksScreen() {
+  return <Screen header={<ScreenHeader title="Bookmarks" />} />;
+}

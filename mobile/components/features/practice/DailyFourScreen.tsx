@@ -1,0 +1,5 @@
+import { Screen, ScreenHeader } from '@/components/layout';
+
+export function DailyFourScreen() {
+  return <Screen header={<ScreenHeader title="Daily four" />} />;
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { Modal, Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import { Scrim } from './Scrim';
+import { Text } from './Text';
+
+interface DialogProps {
+  visible: boolean;
+  title: string;
+  message?: string;
+  onClose: () => void;
+  /** Details and buttons. For fields use a BottomSheet, which clears the keyboard. */
+  children: ReactNode;
+}
+
+export function Dialog({ visible, title, message, onClose, children }: DialogProps) {
+  const { top, bottom } = useSafeAreaInsets();
+  if (!visible) return null;
+  const content = (
+    <View
+      accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
+      className="flex-1 items-center justify-center px-5"
+      style={{ paddingTop: top + 20, paddingBottom: bottom + 20 }}
+    >
+      <Scrim onPress={onClose} />
+      <View className="w-full max-w-[420px] shrink overflow-hidden rounded-card border border-border bg-page">
+        <ScrollView contentContainerClassName="gap-3 p-6">
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          {message ? <Text className="mb-2 text-secondary">{message}</Text> : null}
+          {children}
+        </ScrollView>
+      </View>
+    </View>
+  );
+  // iOS presents one Modal at a time, and a dialog must be able to open over a sheet.
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      {content}
+    </Modal>
+  );
+}

@@ -1,0 +1,38 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@sentry',
+  '@shopify',
+  'nativewind',
+  'lucide-react-native',
+  'markdown-it',
+  'unicode-segmenter',
+];
+
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const { watchPlugins, ...settings } = preset;
+  return {
+    ...settings,
+    displayName: platform,
+    testMatch: ['<rootDir>/{app,components,src}/**/*.test.{ts,tsx}'],
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/testing/empty.js',
+      ...preset.moduleNameMapper,
+      '^@/(.*)$': '<rootDir>/$1',
+    },
+    setupFiles: [...preset.setupFiles, '<rootDir>/testing/native-mocks.js'],
+    setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+  };
+}
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 30_000 };

@@ -1,0 +1,17 @@
+import { queryClient } from '@/src/services/query-client';
+import { forgetServerTime } from '@/src/services/server-clock';
+import { disk } from '@/src/stores/disk';
+import { queue } from '@/src/stores/outbox-queue';
+import { useSession } from '@/src/stores/session';
+
+/** Resolves once every write made so far has landed. */
+export const storageSettled = () => disk.read('');
+
+/** What a restart does to the shared stores: memory goes, storage stays. Unmount the screen first. */
+export async function forgetMemory() {
+  useSession.setState({ session: null, expired: false });
+  await storageSettled();
+  queue.unload();
+  queryClient.clear();
+  forgetServerTime();
+}
