@@ -66,6 +66,7 @@ describe('maths', () => {
     ['pay $5 for $x$ pens', ['$x$']],
     ['the $n$th of $2n$', ['$n$', '$2n$']],
     ['$ \\frac{1}{2} $', ['$ \\frac{1}{2} $']],
+    ['a tip of $ 15 \\%$', ['$ 15 \\%$']],
     ['$\\$5$ each', ['$\\$5$']],
     ['\\$x\\$', []],
   ])('finds the maths in %j', (text, expected) => {

@@ -102,7 +102,9 @@ button[aria-disabled='true'] {
   justify-content: center;
   min-height: 44px;
   color: rgb(var(--brand));
+  padding-inline: 8px;
   font-size: min(0.8125em, 16px);
+  line-height: 1.15;
   font-weight: 700;
 }
 .resize:active {

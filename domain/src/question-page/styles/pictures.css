@@ -2,6 +2,10 @@
   position: relative;
   cursor: zoom-in;
 }
+/* Room for the enlarge button, so that it never covers a label. */
+.picture:not(.chart) {
+  padding-right: 24px;
+}
 .picture.chart {
   max-width: calc(380px * var(--scale));
 }

@@ -74,6 +74,14 @@ th {
 td {
   border-top: 1px solid rgb(var(--border));
 }
+@container (width < 400px) {
+  .table {
+    margin-inline: -10px;
+  }
+  table {
+    font-size: calc(13px * var(--scale));
+  }
+}
 .centre {
   text-align: center;
 }
