@@ -122,7 +122,7 @@
       options: ['Editor', 'Architect', 'Chef', 'Banker']
       answer: A
       explanation: |
-        Pooja on floor 2 would put the chef on 4 and leave no even floor for Rehan, so Pooja is on 1 and the chef on 3. Placing Sneha just above the banker leaves three cases, from floor 1 up:
+        Pooja on floor 3 would leave no floor above the chef for Tarun, and Pooja on 2 would put the chef on 4 and leave no even floor for Rehan, so Pooja is on 1 and the chef on 3. Placing Sneha just above the banker leaves three cases, from floor 1 up:
         (i) Pooja (architect), Omkar (banker), Sneha (chef), Rehan, Tarun (editor)
         (ii) Pooja (architect), Rehan, Omkar (chef), Tarun (banker), Sneha (editor)
         (iii) Pooja (banker), Sneha (architect), Omkar (chef), Rehan, Tarun (editor)
@@ -135,7 +135,7 @@
       options: ['3', '4', '5', '6']
       answer: A
       explanation: |
-        Pooja on floor 2 would put the chef on 4 and leave no even floor for Rehan, so Pooja is on 1 and the chef on 3. Placing Sneha just above the banker leaves three cases, from floor 1 up:
+        Pooja on floor 3 would leave no floor above the chef for Tarun, and Pooja on 2 would put the chef on 4 and leave no even floor for Rehan, so Pooja is on 1 and the chef on 3. Placing Sneha just above the banker leaves three cases, from floor 1 up:
         (i) Pooja (architect), Omkar (banker), Sneha (chef), Rehan, Tarun (editor)
         (ii) Pooja (architect), Rehan, Omkar (chef), Tarun (banker), Sneha (editor)
         (iii) Pooja (banker), Sneha (architect), Omkar (chef), Rehan, Tarun (editor)
@@ -148,7 +148,7 @@
       options: ['Omkar', 'Tarun', 'Sneha', 'Pooja']
       answer: B
       explanation: |
-        Pooja on floor 2 would put the chef on 4 and leave no even floor for Rehan, so Pooja is on 1 and the chef on 3. Placing Sneha just above the banker leaves three cases, from floor 1 up:
+        Pooja on floor 3 would leave no floor above the chef for Tarun, and Pooja on 2 would put the chef on 4 and leave no even floor for Rehan, so Pooja is on 1 and the chef on 3. Placing Sneha just above the banker leaves three cases, from floor 1 up:
         (i) Pooja (architect), Omkar (banker), Sneha (chef), Rehan, Tarun (editor)
         (ii) Pooja (architect), Rehan, Omkar (chef), Tarun (banker), Sneha (editor)
         (iii) Pooja (banker), Sneha (architect), Omkar (chef), Rehan, Tarun (editor)
@@ -165,7 +165,7 @@
         - 'Sneha is the architect'
       answer: A
       explanation: |
-        Pooja on floor 2 would put the chef on 4 and leave no even floor for Rehan, so Pooja is on 1 and the chef on 3. Placing Sneha just above the banker leaves three cases, from floor 1 up:
+        Pooja on floor 3 would leave no floor above the chef for Tarun, and Pooja on 2 would put the chef on 4 and leave no even floor for Rehan, so Pooja is on 1 and the chef on 3. Placing Sneha just above the banker leaves three cases, from floor 1 up:
         (i) Pooja (architect), Omkar (banker), Sneha (chef), Rehan, Tarun (editor)
         (ii) Pooja (architect), Rehan, Omkar (chef), Tarun (banker), Sneha (editor)
         (iii) Pooja (banker), Sneha (architect), Omkar (chef), Rehan, Tarun (editor)
@@ -182,7 +182,7 @@
         - 'Omkar is the chef'
       answer: A
       explanation: |
-        Pooja on floor 2 would put the chef on 4 and leave no even floor for Rehan, so Pooja is on 1 and the chef on 3. Placing Sneha just above the banker leaves three cases, from floor 1 up:
+        Pooja on floor 3 would leave no floor above the chef for Tarun, and Pooja on 2 would put the chef on 4 and leave no even floor for Rehan, so Pooja is on 1 and the chef on 3. Placing Sneha just above the banker leaves three cases, from floor 1 up:
         (i) Pooja (architect), Omkar (banker), Sneha (chef), Rehan, Tarun (editor)
         (ii) Pooja (architect), Rehan, Omkar (chef), Tarun (banker), Sneha (editor)
         (iii) Pooja (banker), Sneha (architect), Omkar (chef), Rehan, Tarun (editor)
