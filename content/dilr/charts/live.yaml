@@ -33,7 +33,7 @@
     - id: charts-live-s1-4
       difficulty: 2
       stem: |
-        Suppose every target had been higher by the same percentage. What is the largest such percentage at which the members who met their targets would still account for more than a third of the team's actual sales?
+        Suppose every target had been higher by the same percentage. What is the largest such percentage at which the members whose actual sales reached or exceeded their raised targets would account for more than a third of the team's actual sales?
       options: ['10%', '15%', '20%', '25%']
       answer: C
       explanation: |

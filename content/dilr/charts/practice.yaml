@@ -65,7 +65,7 @@
       options: ['Savings', 'School', 'Food', 'Travel']
       answer: B
       explanation: |
-        Income grew by the same factor for every head, so compare only the ratios of the shares. School's is 20/15, ahead of Travel's 12/10 and Savings' 23/20, while the shares of Rent and Food fell. Savings rose the most in rupees, but from a larger base.
+        Income grew by the same factor for every head, so compare only the ratios of the shares. School's is 20/15, ahead of Travel's 12/10 and Savings' 23/20, while the shares of Rent and Food fell. Savings rose by almost as many rupees as School (₹8,400 against ₹8,500), but from a larger base.
     - id: charts-practice-s2-2
       difficulty: 2
       stem: |
