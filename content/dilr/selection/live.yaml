@@ -128,7 +128,7 @@
     - id: selection-live-s3-4
       difficulty: 3
       stem: |
-        Request T offers to raise its fee. With no cleaning gaps, what is the smallest increase at which some plan that includes T earns as much as any other plan?
+        Request T offers to raise its fee. With no cleaning gaps, what is the smallest increase at which the best plan that includes T earns as much as the best plan without T?
       options: ['₹500', '₹1,000', '₹2,000', '₹4,500']
       answer: B
       explanation: |

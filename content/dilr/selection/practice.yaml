@@ -129,7 +129,7 @@
     - id: selection-practice-s3-1
       difficulty: 1
       stem: |
-        At least how many days must pass before task T is complete?
+        What is the least number of days, counted from the start of the whole job, in which task T can be completed?
       options: ['5', '6', '7', '8']
       answer: D
       explanation: |
