@@ -28,7 +28,11 @@ function fitted(examples, rule) {
 
 it('series-practice-01', () => expectKey('series-practice-01', extend([7, 12, 22, 37, 57])));
 
-it('series-practice-02', () => expectKey('series-practice-02', letterAt(extend([...'BDGKP'].map(place)))));
+it('series-practice-02', () =>
+  expectKey(
+    'series-practice-02',
+    letterAt(next([...'KPNSQV'].map(place), (last, at) => last + (at % 2 ? 5 : -2))),
+  ));
 
 it('series-practice-03', () =>
   expectKey('series-practice-03', fitted({ MANGO: 'PDQJR' }, (word) => shift(word, () => 3))('GUAVA')));

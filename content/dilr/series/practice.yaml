@@ -13,11 +13,11 @@
   stem: |
     Which letter comes next in the series?
 
-    B, D, G, K, P, ?
-  options: ['T', 'W', 'V', 'U']
+    K, P, N, S, Q, V, ?
+  options: ['X', 'U', 'T', 'W']
   answer: C
   explanation: |
-    The positions in the alphabet are 2, 4, 7, 11 and 16, with gaps of 2, 3, 4 and 5. A gap of 6 leads to 22, which is V. Repeating the gap of 5 gives U.
+    The positions in the alphabet are 11, 16, 14, 19, 17 and 22, so the series goes five places forward and two places back in turn. Two places back from V is T. Going two places forward instead gives X.
 - id: series-practice-03
   difficulty: 1
   stem: |
