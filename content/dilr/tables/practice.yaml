@@ -103,7 +103,7 @@
         The 80 candidates with 80 or more are surely ahead of her, so her best rank is 81. At worst she is the last of the 260 who scored 60 or more, at rank 260. The difference is 179. The band from 60 to 79 holds 180 people, but Meera is one of them.
 - id: tables-practice-s3
   passage: |
-    A bus starts empty at A and runs through B, C and D to E. The stretch between two consecutive stops is called a leg. Every passenger travels at least one leg and pays ₹20 for the first leg and ₹10 for each further leg. The table is the conductor's record of one trip.
+    A bus starts empty at A and runs through B, C and D to E. The stretch between two consecutive stops is called a leg. Every passenger travels at least one leg and pays ₹20 for the first leg and ₹10 for each further leg. A passenger who travels from one stop to another boards at the first and gets off at the second. The table is the conductor's record of one trip.
 
     | Stop | Boarded | Got off |
     | --- | --- | --- |
