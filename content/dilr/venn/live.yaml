@@ -34,7 +34,7 @@
     - id: venn-live-s1-4
       difficulty: 3
       stem: |
-        Exactly 70 of the employees have parking permits, and all 70 own cars. At least how many of the permit holders are men who do not own a bike?
+        Exactly 70 of the employees have parking permits, and all 70 own cars. What is the least possible number of permit holders who are men without a bike?
       options: ['9', '0', '25', '34']
       answer: A
       explanation: |

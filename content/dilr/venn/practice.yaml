@@ -140,7 +140,7 @@
     - id: venn-practice-s3-5
       difficulty: 3
       stem: |
-        A manager picks analysts without knowing their skills. How many must she pick to be sure that some two of those picked know all three tools between them?
+        A manager picks analysts without knowing their skills. What is the least number she must pick to be sure that some two of those picked know all three tools between them?
       options: ['65', '75', '95', '85']
       answer: D
       explanation: |
