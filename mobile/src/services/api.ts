@@ -71,6 +71,6 @@ export async function call<E extends Endpoint>(
 
   const serverTime = Number(response.headers[SERVER_TIME_HEADER]);
   if (serverTime > 0) noteServerTime(serverTime);
-  if (response.status === 401 && token) expireSession(token);
+  if (response.status === 401 && token && failure.safeParse(response.data).success) expireSession(token);
   return readReply(endpoint, response) as Reply<E>;
 }
