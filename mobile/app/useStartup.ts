@@ -5,6 +5,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { incomingLinks } from '@/src/platform/incoming-links';
+import { keepOfflineCopy } from '@/src/platform/offline-copy';
 import { watchConnectivity } from '@/src/services/connectivity';
 import { outboxLoaded, startOutbox } from '@/src/stores/outbox';
 import { restoreSession } from '@/src/stores/session';
@@ -31,7 +32,9 @@ export function useStartup(): boolean {
 
   const ready = restored && (fontsLoaded || fontError !== null);
   useEffect(() => {
-    if (ready) void SplashScreen.hideAsync();
+    if (!ready) return;
+    void SplashScreen.hideAsync();
+    keepOfflineCopy();
   }, [ready]);
   return ready;
 }
