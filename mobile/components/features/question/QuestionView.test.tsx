@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { useImperativeHandle } from 'react';
+import { Dimensions, View } from 'react-native';
 import { SERVER_URL } from '@/src/platform/server-url';
 import { QuestionView } from './QuestionView';
 import { restoreTextSize, useTextSize } from './text-size';
@@ -7,14 +8,12 @@ import { TextSizeControl } from './TextSizeControl';
 
 const mockPostMessage = jest.fn();
 
-jest.mock('react-native-webview', () => {
-  const { createElement, useImperativeHandle } = require('react');
-  function WebView({ ref, ...props }) {
-    useImperativeHandle(ref, () => ({ postMessage: mockPostMessage }));
-    return createElement('WebView', props);
-  }
-  return { WebView };
-});
+function MockWebView({ ref, ...props }) {
+  useImperativeHandle(ref, () => ({ postMessage: mockPostMessage }));
+  return <View {...props} />;
+}
+
+jest.mock('react-native-webview', () => ({ WebView: MockWebView }));
 
 const question = (id, rest = {}) => ({ id, stem: `Stem ${id}`, options: ['1', '2', '3', '4'], ...rest });
 const page = () => screen.getByTestId('question-page');
