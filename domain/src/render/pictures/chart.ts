@@ -25,6 +25,7 @@ function caption({ title = '', unit, series }: Chart): string {
   const names = series.length === 1 ? series.map(({ name }) => name) : [];
   const notes = [...names.filter((name) => !title.toLowerCase().includes(name.toLowerCase())), unit];
   const note = notes.filter(Boolean).join(', ');
+  if (!title) return `<figcaption>${escapeHtml(note)}</figcaption>`;
   return `<figcaption>${escapeHtml(title)}${note && ` <span>(${escapeHtml(note)})</span>`}</figcaption>`;
 }
 
