@@ -67,6 +67,7 @@ describe('maths', () => {
     ['the $n$th of $2n$', ['$n$', '$2n$']],
     ['$ \\frac{1}{2} $', ['$ \\frac{1}{2} $']],
     ['a tip of $ 15 \\%$', ['$ 15 \\%$']],
+    ['a bill of $ \\$60 $', ['$ \\$60 $']],
     ['$\\$5$ each', ['$\\$5$']],
     ['\\$x\\$', []],
   ])('finds the maths in %j', (text, expected) => {

@@ -13,7 +13,7 @@ const FENCED_MATHS = [
   { pattern: /\\\(((?:[^\\]|\\[^()])+)\\\)/y, display: false },
 ];
 const DOLLAR_MATHS = /\$((?:[^\\$\n]|\\.)+)\$(?!\d)/y;
-const TEX_MARK = /\\[a-zA-Z]{2}|\\%|[\^_]\{/;
+const TEX_MARK = /\\[a-zA-Z]{2}|\\[%$]|[\^_]\{/;
 const TEX_WORDS = /\\(?:text|math|operatorname|mbox|begin|end)[a-z]*\s*\{[^{}]*\}|\\[a-zA-Z]+/g;
 
 const hasProse = (tex: string) => /(?:^|\s)[a-zA-Z]{3,}(?:[\s,.]|$)/.test(tex.replace(TEX_WORDS, '#'));
