@@ -49,3 +49,10 @@ export const listOf = <Item extends z.ZodType>(item: Item) =>
 
 export const done = z.object({ ok: z.literal(true) });
 export const failure = z.object({ message: z.string() });
+
+/** The first thing wrong, in words. Our own messages are sentences; zod's are not, and need the field's name. */
+export function firstProblem({ issues: [issue] }: z.ZodError): string {
+  if (!issue) return 'That is not valid.';
+  if (issue.message.endsWith('.')) return issue.message;
+  return `${issue.path.join('.').slice(0, 100) || 'The request'}: ${issue.message}.`;
+}
