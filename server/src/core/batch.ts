@@ -1,0 +1,60 @@
+import { isOutage } from '../db/database';
+import type { Core } from './core';
+
+interface Waiter<Request, Result> {
+  request: Request;
+  resolve(result: Result): void;
+  reject(error: unknown): void;
+}
+
+const MOST_IN_A_BATCH = 250;
+
+/**
+ * Group commit: requests that arrive while the database is busy go to it together, in the order of arrival.
+ * `run` answers each request in its place, with an Error for one that it refuses. It must be safe to run again.
+ */
+export function batched<Request, Result>(
+  { engine }: Pick<Core, 'engine'>,
+  run: (requests: Request[]) => Promise<(Result | Error)[]>,
+): (request: Request) => Promise<Result> {
+  // With a database server, a second lane lets this process prepare one batch while the other commits.
+  let freeLanes = engine === 'embedded' ? 1 : 2;
+  const queue: Waiter<Request, Result>[] = [];
+  let scheduled = false;
+
+  async function settle(waiters: Waiter<Request, Result>[]): Promise<void> {
+    try {
+      const results = await run(waiters.map(({ request }) => request));
+      waiters.forEach(({ resolve, reject }, index) => {
+        const result = results[index] as Result | Error;
+        if (result instanceof Error) reject(result);
+        else resolve(result);
+      });
+    } catch (error) {
+      if (waiters.length === 1 || isOutage(error)) return waiters.forEach(({ reject }) => reject(error));
+      // Halving finds the request at fault, and the others still succeed.
+      await settle(waiters.slice(0, waiters.length >> 1));
+      await settle(waiters.slice(waiters.length >> 1));
+    }
+  }
+
+  function schedule(): void {
+    if (scheduled || freeLanes === 0 || queue.length === 0) return;
+    scheduled = true;
+    setImmediate(() => {
+      scheduled = false;
+      freeLanes -= 1;
+      void settle(queue.splice(0, MOST_IN_A_BATCH)).then(() => {
+        freeLanes += 1;
+        schedule();
+      });
+      schedule();
+    });
+  }
+
+  return (request) =>
+    new Promise((resolve, reject) => {
+      queue.push({ request, resolve, reject });
+      schedule();
+    });
+}

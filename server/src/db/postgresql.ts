@@ -1,0 +1,76 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import { BIGINT_TYPE, type Channel, type Database, errorCode, StartError } from './database';
+
+pg.types.setTypeParser(BIGINT_TYPE, Number);
+
+const DEADLOCK = '40P01';
+const CHANNEL = 'mba_prep';
+// A lost connection also fails its queries, which is where it is handled; unheard, the event would end the process.
+const ignore = () => {};
+
+function channelOn(pool: pg.Pool, connectionString: string): Channel & { close(): Promise<void> } {
+  let listener: pg.Client | undefined;
+  let closed = false;
+  return {
+    async send(payload) {
+      await pool.query('select pg_notify($1, $2)', [CHANNEL, payload]);
+    },
+    async listen(onPayload, onGap) {
+      const connect = async () => {
+        const client = (listener = new pg.Client({ connectionString, keepAlive: true }));
+        client.on('error', ignore).on('notification', ({ payload }) => payload && onPayload(payload));
+        await client.connect();
+        await client.query(`listen ${CHANNEL}`);
+        client.once('end', () => void reconnect());
+      };
+      const reconnect = async () => {
+        await sleep(500, undefined, { ref: false });
+        if (!closed) await connect().then(onGap, () => void reconnect());
+      };
+      await connect();
+    },
+    async close() {
+      closed = true;
+      await listener?.end();
+    },
+  };
+}
+
+export async function openPostgresql(connectionString: string): Promise<Database> {
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  try {
+    await pool.query('select');
+  } catch (error) {
+    await pool.end();
+    throw new StartError(
+      `The database at DATABASE_URL cannot be reached: ${(error as Error).message || errorCode(error)}.`,
+    );
+  }
+  const channel = channelOn(pool, connectionString);
+  return {
+    engine: 'postgresql',
+    db: drizzle({ client: pool, casing: 'snake_case' }),
+    async transaction(work) {
+      for (let tries = 1; ; tries++) {
+        // Drizzle's own pooled transaction never releases a connection on which BEGIN fails.
+        const client = await pool.connect();
+        try {
+          return await drizzle({ client, casing: 'snake_case' }).transaction(work);
+        } catch (error) {
+          if (errorCode(error) !== DEADLOCK || tries === 5) throw error;
+        } finally {
+          client.release();
+        }
+      }
+    },
+    channel,
+    upkeep: null,
+    async close() {
+      await channel.close();
+      await pool.end();
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import type { Pool, Section } from '@mba/domain/exams';
+import { boolean, index, integer, json, pgTable, smallint, text } from 'drizzle-orm/pg-core';
+import { sequence } from '../columns';
+
+export const topics = pgTable('topics', {
+  id: text().primaryKey(),
+  section: text().$type<Section>().notNull(),
+  name: text().notNull(),
+  order: integer().notNull(),
+  archived: boolean().notNull().default(false),
+});
+
+const topic = () =>
+  text()
+    .notNull()
+    .references(() => topics.id);
+
+/** A set's questions share its topic and pool, and are in `seq` order. */
+export const questionSets = pgTable('question_sets', {
+  id: text().primaryKey(),
+  seq: sequence(),
+  topicId: topic(),
+  pool: text().$type<Pool>().notNull(),
+  passage: text().notNull(),
+  imageUrl: text(),
+});
+
+export const questions = pgTable(
+  'questions',
+  {
+    id: text().primaryKey(),
+    seq: sequence(),
+    topicId: topic(),
+    pool: text().$type<Pool>().notNull(),
+    setId: text().references(() => questionSets.id),
+    /** The test that holds it. A repeated live paper borrows questions without changing this. */
+    testId: text(),
+    stem: text().notNull(),
+    imageUrl: text(),
+    options: json().$type<string[]>().notNull(),
+    /** Null once voided. */
+    correctIndex: smallint(),
+    explanation: text().notNull(),
+    difficulty: smallint().notNull(),
+    premium: boolean().notNull(),
+    archived: boolean().notNull().default(false),
+  },
+  (table) => [
+    index().on(table.pool, table.topicId, table.seq),
+    index().on(table.setId),
+    index().on(table.testId),
+  ],
+);

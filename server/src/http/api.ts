@@ -1,0 +1,78 @@
+import { failure, firstProblem } from '@mba/domain/api/common';
+import { type Endpoint, SERVER_TIME_HEADER } from '@mba/domain/api/endpoint';
+import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import { serializerCompiler } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import type { Core } from '../core/core';
+import { RawReply, type Route } from '../core/feature';
+import { Refusal } from '../core/refusal';
+import { authenticate, type Viewer } from '../core/sessions';
+import { readUpload } from './bodies';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    viewer: Viewer | null;
+  }
+}
+
+const schemaOf = ({
+  summary,
+  params,
+  query,
+  body,
+  upload,
+  reply,
+  public: open,
+}: Endpoint): FastifySchema => ({
+  summary,
+  ...(params && { params }),
+  ...(query && { querystring: query }),
+  ...(body && { body }),
+  ...(upload && { consumes: ['multipart/form-data'], description: 'Takes one file, in the field `file`.' }),
+  ...(open && { security: [] }),
+  response: { 200: reply, default: failure },
+});
+
+/** Every route needs a session unless it is declared public, and every admin route needs an admin. */
+function guardOf(core: Core, endpoint: Endpoint) {
+  const forAdmins = endpoint.path.startsWith('/admin/');
+  return async (request: FastifyRequest) => {
+    request.viewer = await authenticate(core, request.headers.authorization?.replace(/^bearer +/i, '') ?? '');
+    if (forAdmins && request.viewer.role !== 'admin')
+      throw new Refusal('forbidden', 'Only an admin can do this.');
+  };
+}
+
+export function serveApi(app: FastifyInstance, core: Core, routes: Route[]): void {
+  app.decorateRequest('viewer', null);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (data) => {
+    const result = schema.safeParse(data);
+    return result.success
+      ? { value: result.data }
+      : { error: new Refusal('invalid', firstProblem(result.error)) };
+  });
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header(SERVER_TIME_HEADER, core.now());
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  for (const { endpoint, handle } of routes) {
+    app.route({
+      method: endpoint.method,
+      url: endpoint.path,
+      schema: schemaOf(endpoint),
+      onRequest: endpoint.public ? [] : guardOf(core, endpoint),
+      async handler(request, reply) {
+        const { viewer, params, query, body } = request;
+        const file = endpoint.upload && (await readUpload(request, endpoint.upload.maxBytes));
+        const acceptsGzip = request.headers['accept-encoding']?.includes('gzip') ?? false;
+        const result = await handle(core, { viewer, params, query, body, file, acceptsGzip } as never);
+        if (!(result instanceof RawReply)) return result;
+        reply.headers(result.headers);
+        return result.body;
+      },
+    });
+  }
+}
