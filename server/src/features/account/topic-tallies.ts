@@ -1,0 +1,27 @@
+import { addTallies, type TopicTallies } from '@mba/domain/marking';
+import { sql } from 'drizzle-orm';
+import { asJson, type Db, rowsOf } from '../../db/database';
+
+/** Changes to users' topic figures, gathered during a transaction and written at its end. */
+export class TallyChanges {
+  private readonly byUser = new Map<string, TopicTallies>();
+
+  add(userId: string, tallies: TopicTallies, sign: 1 | -1 = 1): void {
+    this.byUser.set(userId, addTallies(this.byUser.get(userId) ?? {}, tallies, sign));
+  }
+
+  async write(tx: Db): Promise<void> {
+    if (this.byUser.size === 0) return;
+    const held = await rowsOf<{ id: string; tallies: TopicTallies }>(
+      tx,
+      sql`select id, topic_tallies as tallies from users
+          where id = any(${sql.param([...this.byUser.keys()])}) order by id for no key update`,
+    );
+    for (const { id, tallies } of held) addTallies(tallies, this.byUser.get(id) ?? {});
+    await tx.execute(
+      sql`update users set topic_tallies = changed.tallies
+          from json_to_recordset(${asJson(held)}) as changed(id uuid, tallies json) where users.id = changed.id`,
+    );
+    this.byUser.clear();
+  }
+}

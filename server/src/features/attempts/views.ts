@@ -1,0 +1,87 @@
+import type { Attempt } from '@mba/domain/api/attempts';
+import type { AttemptSummary } from '@mba/domain/api/tests';
+import { SECOND, toIso } from '@mba/domain/india-time';
+import { accuracyOf } from '@mba/domain/marking';
+import { type Histogram, standingOf, takersOf } from '@mba/domain/percentile';
+import { answersOf, type Sheet, stampsOf } from '@mba/domain/sheet';
+import type { Paper } from '../tests/paper';
+import { type AttemptRow, isScored, type Scored } from './attempt-rows';
+
+/** An attempt with what it takes to show it. `scores` is there once it is scored. */
+export interface HeldAttempt {
+  row: AttemptRow;
+  sheet: Sheet;
+  paper: Paper;
+  scores?: { overall: Histogram; pending: boolean };
+}
+
+function resultOf(row: Scored & { number: number }, overall: Histogram, pending: boolean) {
+  const { score, correct, wrong, skipped } = row;
+  const standing = row.number === 1 && !pending ? standingOf(overall, score) : null;
+  return {
+    score,
+    correct,
+    wrong,
+    skipped,
+    accuracy: accuracyOf(correct, correct + wrong),
+    percentile: standing?.percentile ?? null,
+    rank: standing?.rank ?? null,
+    takers: takersOf(overall),
+    pending,
+  };
+}
+
+const NO_RESULT = {
+  score: null,
+  correct: null,
+  wrong: null,
+  skipped: null,
+  accuracy: null,
+  percentile: null,
+  rank: null,
+  takers: null,
+  pending: false,
+};
+
+export const summaryOf = (
+  row: Scored & Pick<AttemptRow, 'id' | 'number' | 'startedAt'>,
+  overall: Histogram,
+  pending: boolean,
+): AttemptSummary => ({
+  id: row.id,
+  number: row.number,
+  startedAt: toIso(row.startedAt),
+  ...resultOf(row, overall, pending),
+});
+
+export function secondsBySection({ sheet, paper }: HeldAttempt): Attempt['timeSpentSec'] {
+  const totals = paper.test.sections.map(() => 0);
+  paper.questions.forEach(({ sectionIndex }, position) => {
+    totals[sectionIndex] = (totals[sectionIndex] ?? 0) + (sheet.entries[position]?.timeMs ?? 0);
+  });
+  return Object.fromEntries(
+    paper.test.sections.map(({ section }, index) => [section, Math.round((totals[index] ?? 0) / SECOND)]),
+  );
+}
+
+export function attemptView(held: HeldAttempt, now: number): Attempt {
+  const { row, sheet, paper, scores } = held;
+  const { answers, marked } = answersOf(sheet, paper.layout);
+  return {
+    id: row.id,
+    testId: row.testId,
+    state: isScored(row) ? 'SCORED' : 'IN_PROGRESS',
+    number: row.number,
+    retake: row.number > 1,
+    startedAt: toIso(row.startedAt),
+    deadline: toIso(row.deadline),
+    submittedAt: row.submittedAt === null ? null : toIso(row.submittedAt),
+    serverTime: toIso(now),
+    answers,
+    marked,
+    timeSpentSec: secondsBySection(held),
+    ...(scores && isScored(row)
+      ? resultOf(row, scores.overall, scores.pending)
+      : { ...NO_RESULT, ...stampsOf(sheet, paper.layout) }),
+  };
+}

@@ -1,0 +1,21 @@
+import type { Feature } from '../core/feature';
+import { housekeeping } from '../core/housekeeping';
+import { account } from './account/routes';
+import { attempts } from './attempts/routes';
+import { live } from './live/routes';
+import { rekey } from './rekey/routes';
+import { results } from './results/routes';
+import { adminTests } from './tests/admin-routes';
+import { tests } from './tests/routes';
+
+export const FEATURES: Feature[] = [
+  housekeeping,
+  account,
+  tests,
+  adminTests,
+  attempts,
+  live,
+  results,
+  rekey,
+  // Keep one feature a line.
+];

@@ -1,0 +1,64 @@
+import type { ShownSet } from '@mba/domain/api/questions';
+import type { KeyedQuestion } from '@mba/domain/marking';
+import { sheetLayout, type SheetLayout } from '@mba/domain/sheet';
+import { eq } from 'drizzle-orm';
+import { SharedCache } from '../../core/cache';
+import { type Core, perServer } from '../../core/core';
+import { found } from '../../core/refusal';
+import type { Db } from '../../db/database';
+import { testFigures, tests } from '../../db/schema/tests';
+import { type QuestionRow, questionsById, setsOf } from '../bank/question-rows';
+import type { TestRow } from './test-rows';
+
+/** A test with its questions and keys. Never sent as it is. */
+export interface Paper {
+  test: TestRow;
+  keyVersion: number;
+  questions: (QuestionRow & KeyedQuestion)[];
+  sets: ShownSet[];
+  layout: SheetLayout;
+}
+
+export async function readPaper(db: Db, testId: string): Promise<Paper> {
+  // The version is read before the keys, so a re-key in between makes the paper look stale, never fresh.
+  const [row] = await db
+    .select({ test: tests, keyVersion: testFigures.keyVersion })
+    .from(tests)
+    .innerJoin(testFigures, eq(testFigures.testId, tests.id))
+    .where(eq(tests.id, testId));
+  const { test, keyVersion } = found(row, 'test');
+  const questions = (await questionsById(db, test.questionIds)).map((question) => ({
+    ...question,
+    key: question.correctIndex,
+    sectionIndex: test.sections.findIndex(({ section }) => section === question.section),
+  }));
+  return {
+    test,
+    keyVersion,
+    questions,
+    sets: await setsOf(db, questions),
+    layout: sheetLayout(questions, test),
+  };
+}
+
+/** Drop a test's paper after any change to the test, and all papers after a change to a question or set. */
+export const papers = perServer(
+  (core) => new SharedCache(core, 'papers', 500, (id) => readPaper(core.db, id)),
+);
+
+/** Inside a transaction: the cached paper if it has the given key version (or any, with none given), else a fresh one. */
+export async function paperWithin(core: Core, tx: Db, testId: string, keyVersion?: number): Promise<Paper> {
+  const cached = papers(core).peek(testId);
+  if (cached && (keyVersion ?? cached.keyVersion) === cached.keyVersion) return cached;
+  // Not awaited: on the embedded engine this load runs only once the transaction has ended.
+  (cached ? papers(core).reload(testId) : papers(core).get(testId)).catch(() => {});
+  return readPaper(tx, testId);
+}
+
+/** Tells every process and every phone that a test has changed. */
+export async function announceTests(core: Core, testIds: string[]): Promise<void> {
+  for (const testId of testIds) {
+    await papers(core).drop(testId);
+    core.signals.send({ type: 'test.updated', testId });
+  }
+}
