@@ -1,4 +1,4 @@
-import { DailyFourScreen } from '@/components/features/practice/DailyFourScreen';
+import { DailyFourScreen } from '@/components/features/daily-four/DailyFourScreen';
 
 export function DailyFour() {
   return <DailyFourScreen />;

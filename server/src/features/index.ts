@@ -2,6 +2,7 @@ import type { Feature } from '../core/feature';
 import { housekeeping } from '../core/housekeeping';
 import { account } from './account/routes';
 import { attempts } from './attempts/routes';
+import { dailyFour } from './daily-four/routes';
 import { live } from './live/routes';
 import { rekey } from './rekey/routes';
 import { results } from './results/routes';
@@ -17,5 +18,6 @@ export const FEATURES: Feature[] = [
   live,
   results,
   rekey,
+  dailyFour,
   // Keep one feature a line.
 ];

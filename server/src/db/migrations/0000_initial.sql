@@ -61,6 +61,13 @@ CREATE TABLE "topics" (
 	"archived" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "daily_fours" (
+	"day" text PRIMARY KEY NOT NULL,
+	"question_ids" text[] NOT NULL,
+	"by_admin" boolean DEFAULT false NOT NULL,
+	"notified" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "images" (
 	"id" text PRIMARY KEY NOT NULL,
 	"owner_id" uuid,
