@@ -12,6 +12,8 @@ export const images = pgTable(
     contentType: text().notNull(),
     content: bytes().notNull(),
     createdAt: time().notNull(),
+    /** Set until a post takes the image. */
+    unusedSince: time(),
   },
-  (table) => [index().on(table.ownerId)],
+  (table) => [index().on(table.ownerId), index().on(table.unusedSince)],
 );
