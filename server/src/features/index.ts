@@ -3,6 +3,7 @@ import { housekeeping } from '../core/housekeeping';
 import { account } from './account/routes';
 import { attempts } from './attempts/routes';
 import { dailyFour } from './daily-four/routes';
+import { images } from './images/routes';
 import { live } from './live/routes';
 import { rekey } from './rekey/routes';
 import { results } from './results/routes';
@@ -19,5 +20,6 @@ export const FEATURES: Feature[] = [
   results,
   rekey,
   dailyFour,
+  images,
   // Keep one feature a line.
 ];
