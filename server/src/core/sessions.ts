@@ -2,6 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import type { Role } from '@mba/domain/api/account';
 import { DAY } from '@mba/domain/india-time';
 import { LIMITS } from '@mba/domain/limits';
+import { passIsRunning } from '@mba/domain/pass';
 import { desc, eq, inArray, lt } from 'drizzle-orm';
 import { isAnyOf } from '../db/database';
 import { sessions, users } from '../db/schema/account';
@@ -23,7 +24,7 @@ type Session = Viewer & { expiresAt: number };
 export const VIEWERS = 'viewers';
 
 export const hasPass = ({ premiumUntil }: Pick<Viewer, 'premiumUntil'>, now: number): boolean =>
-  premiumUntil !== null && premiumUntil >= now;
+  passIsRunning(premiumUntil, now);
 
 export const hashSecret = (secret: string): string => hash('sha256', secret, 'base64url');
 

@@ -1,10 +1,14 @@
 import type { Feature } from '../core/feature';
 import { housekeeping } from '../core/housekeeping';
+import { about } from './about/routes';
 import { account } from './account/routes';
+import { apple } from './apple/routes';
 import { attempts } from './attempts/routes';
 import { dailyFour } from './daily-four/routes';
+import { deletion } from './deletion/routes';
 import { images } from './images/routes';
 import { live } from './live/routes';
+import { purchases } from './purchases/routes';
 import { rekey } from './rekey/routes';
 import { results } from './results/routes';
 import { adminTests } from './tests/admin-routes';
@@ -21,5 +25,9 @@ export const FEATURES: Feature[] = [
   rekey,
   dailyFour,
   images,
+  purchases,
+  apple,
+  about,
+  deletion,
   // Keep one feature a line.
 ];
