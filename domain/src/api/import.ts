@@ -10,10 +10,12 @@ export const IMPORT_LIMITS = {
   /** What an XLSX file, which is a zip archive, may hold once unpacked. */
   unpackedBytes: 60 * MB,
   rows: 20_000,
+  /** Rows with the empty ones counted too. */
+  lines: 100_000,
   columns: 100,
   /** How many of the good rows a reply shows. */
   sampleRows: 20,
-  perMinute: 60,
+  perMinute: 200,
 } as const;
 
 /** A form's empty field means "not given". */

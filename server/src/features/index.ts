@@ -7,6 +7,7 @@ import { attempts } from './attempts/routes';
 import { dailyFour } from './daily-four/routes';
 import { deletion } from './deletion/routes';
 import { images } from './images/routes';
+import { questionImport } from './import/routes';
 import { live } from './live/routes';
 import { purchases } from './purchases/routes';
 import { rekey } from './rekey/routes';
@@ -29,5 +30,6 @@ export const FEATURES: Feature[] = [
   apple,
   about,
   deletion,
+  questionImport,
   // Keep one feature a line.
 ];

@@ -61,7 +61,9 @@ CREATE TABLE "questions" (
 	"explanation" text NOT NULL,
 	"difficulty" smallint NOT NULL,
 	"premium" boolean NOT NULL,
-	"archived" boolean DEFAULT false NOT NULL
+	"archived" boolean DEFAULT false NOT NULL,
+	"imported_as" text,
+	CONSTRAINT "questions_importedAs_unique" UNIQUE("imported_as")
 );
 --> statement-breakpoint
 CREATE TABLE "topics" (
@@ -86,6 +88,25 @@ CREATE TABLE "images" (
 	"content" "bytea" NOT NULL,
 	"created_at" bigint NOT NULL,
 	"unused_since" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "staged_questions" (
+	"import_id" text NOT NULL,
+	"row" integer NOT NULL,
+	"staged_at" bigint NOT NULL,
+	"fingerprint" text NOT NULL,
+	"id" text NOT NULL,
+	"topic_id" text NOT NULL,
+	"pool" text NOT NULL,
+	"set_id" text,
+	"passage" text,
+	"stem" text NOT NULL,
+	"options" json NOT NULL,
+	"correct_index" smallint NOT NULL,
+	"explanation" text NOT NULL,
+	"difficulty" smallint NOT NULL,
+	"premium" boolean NOT NULL,
+	CONSTRAINT "staged_questions_import_id_row_pk" PRIMARY KEY("import_id","row")
 );
 --> statement-breakpoint
 CREATE TABLE "messages" (

@@ -44,6 +44,8 @@ export const questions = pgTable(
     difficulty: smallint().notNull(),
     premium: boolean().notNull(),
     archived: boolean().notNull().default(false),
+    /** The fingerprint of the spreadsheet row that it came from, which outlives any edit. */
+    importedAs: text().unique(),
   },
   (table) => [
     index().on(table.pool, table.topicId, table.seq),
