@@ -25,7 +25,7 @@ export function clientOf(http: () => FastifyInstance, token?: string) {
       headers: token ? { authorization: `Bearer ${token}` } : {},
       payload,
     });
-    const isJson = response.headers['content-type']?.includes('json');
+    const isJson = String(response.headers['content-type']).includes('json');
     const body: unknown = isJson ? response.json() : response.rawPayload;
     return { status: response.statusCode, message: (body as { message?: string }).message, body, response };
   }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { AddressInfo } from 'node:net';
 import { type Profile, updateMe } from '@mba/domain/api/account';
 import { parseIndianTime } from '@mba/domain/india-time';
 import { eq } from 'drizzle-orm';
@@ -75,7 +76,7 @@ export async function startServer(options: ServerOptions = {}) {
   async function listen(): Promise<string> {
     const { http } = running();
     if (!http.server.listening) await http.listen({ host: '127.0.0.1', port: port ?? 0 });
-    port = http.addresses()[0]?.port;
+    port = (http.server.address() as AddressInfo).port;
     return `http://127.0.0.1:${port}`;
   }
 
