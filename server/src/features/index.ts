@@ -10,10 +10,12 @@ import { images } from './images/routes';
 import { questionImport } from './import/routes';
 import { live } from './live/routes';
 import { purchases } from './purchases/routes';
+import { moderation } from './moderation/routes';
 import { rekey } from './rekey/routes';
 import { results } from './results/routes';
 import { adminTests } from './tests/admin-routes';
 import { tests } from './tests/routes';
+import { wall } from './wall/routes';
 
 export const FEATURES: Feature[] = [
   housekeeping,
@@ -31,5 +33,7 @@ export const FEATURES: Feature[] = [
   about,
   deletion,
   questionImport,
+  wall,
+  moderation,
   // Keep one feature a line.
 ];
