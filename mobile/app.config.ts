@@ -3,7 +3,12 @@ import { colours } from '@mba/domain/look';
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
-const BUNDLE_ID = 'com.mbaprep.app';
+const BUNDLE_ID = process.env.APP_BUNDLE_ID ?? 'com.mbaprep.app';
+
+// The plugin makes a native build upload its source maps, so it is on only when told where to.
+const { SENTRY_URL: url, SENTRY_ORG: organization, SENTRY_PROJECT: project } = process.env;
+const sourceMapUpload: ExpoConfig['plugins'] =
+  url && organization && project ? [['@sentry/react-native/expo', { url, organization, project }]] : [];
 
 const config: ExpoConfig = {
   name: 'MBA Prep',
@@ -48,6 +53,7 @@ const config: ExpoConfig = {
         dark: { backgroundColor: colours.dark.page },
       },
     ],
+    ...sourceMapUpload,
   ],
 };
 

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from '@/components/features/crash/CrashBoundary';
 import { ConfirmHost, ToastHost } from '@/components/ui';
 import { GestureRoot } from '@/src/platform/GestureRoot';
 import { queryClient } from '@/src/services/query-client';
@@ -26,7 +27,9 @@ export function App() {
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="auto" />
-          <Gate />
+          <CrashBoundary>
+            <Gate />
+          </CrashBoundary>
           <ConfirmHost />
           <ToastHost />
         </QueryClientProvider>

@@ -11,6 +11,7 @@ import { Banner, Button, IconDisc, Input, Text } from '@/components/ui';
 import { useEmailSignIn } from '@/src/services/account';
 import { errorMessage } from '@/src/services/api';
 import { useSession } from '@/src/stores/session';
+import { AppleButton } from './AppleButton';
 import { Headline } from './Headline';
 
 const PROMISES = [
@@ -62,6 +63,7 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps) {
             )}
           />
           <Button label="Send me a code" loading={sendCode.isPending} onPress={() => void submit()} />
+          <AppleButton />
         </View>
       }
     >

@@ -1,0 +1,38 @@
+import { PASS_MONTHS } from '@mba/domain/pass';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { View } from 'react-native';
+import { Icon, Text, Touchable } from '@/components/ui';
+import { cn } from '@/src/lib/cn';
+import type { Product } from '@/src/platform/billing';
+
+interface PassChoiceProps {
+  product: Product;
+  chosen: boolean;
+  onChoose: () => void;
+}
+
+export function PassChoice({ product, chosen, onChoose }: PassChoiceProps) {
+  const length = `${PASS_MONTHS[product.productId]} months`;
+  const price = product.price ?? 'No charge';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={chosen}
+      aria-label={`${length}, ${price}`}
+      onPress={onChoose}
+      className={cn(
+        'flex-1 rounded-row border-2 p-3 pl-4',
+        chosen ? 'border-brand bg-brand-tint' : 'border-border bg-card',
+      )}
+    >
+      <Text variant="heading">{length}</Text>
+      <View className="flex-row items-center gap-2">
+        <Text variant="hint" className="flex-1">
+          {price}
+        </Text>
+        <Icon icon={chosen ? CircleCheck : Circle} colour={chosen ? 'brand' : 'secondary'} />
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,1 @@
+export const appleSignIn = null;
