@@ -37,6 +37,12 @@ export const isWeak = ({ correct, attempted }: { correct: number; attempted: num
 /** Answered and right counts by topic id. */
 export type TopicTallies = Record<string, [attempted: number, correct: number]>;
 
+// Array.isArray, because a topic's id could be the name of something that every object inherits.
+function tallyIn(tallies: TopicTallies, topicId: string): TopicTallies[string] {
+  const tally = tallies[topicId];
+  return Array.isArray(tally) ? tally : (tallies[topicId] = [0, 0]);
+}
+
 /** What marking needs to know of a question. `sectionIndex` is its section's place in the paper. */
 export interface KeyedQuestion {
   key: Key;
@@ -59,7 +65,7 @@ export function markPaper(questions: KeyedQuestion[], choices: Choice[]): Marks 
     marks[verdict] += 1;
     section[verdict] += 1;
     if (verdict === 'skipped') return;
-    const tally = (marks.topics[topicId] ??= [0, 0]);
+    const tally = tallyIn(marks.topics, topicId);
     tally[0] += 1;
     if (verdict === 'correct') tally[1] += 1;
   });
@@ -70,7 +76,7 @@ export function markPaper(questions: KeyedQuestion[], choices: Choice[]): Marks 
 /** Adds `change` into `tallies`, or takes it away when `sign` is −1. */
 export function addTallies(tallies: TopicTallies, change: TopicTallies, sign: 1 | -1 = 1): TopicTallies {
   for (const [topicId, [attempted, correct]] of Object.entries(change)) {
-    const tally = (tallies[topicId] ??= [0, 0]);
+    const tally = tallyIn(tallies, topicId);
     tally[0] += sign * attempted;
     tally[1] += sign * correct;
   }
