@@ -2,6 +2,8 @@ import { queryClient } from '@/src/services/query-client';
 import { forgetServerTime } from '@/src/services/server-clock';
 import { disk } from '@/src/stores/disk';
 import { queue } from '@/src/stores/outbox-queue';
+import { unloadSittings } from '@/src/stores/player';
+import { usePapers } from '@/src/stores/player-papers';
 import { useSession } from '@/src/stores/session';
 
 /** Resolves once every write made so far has landed. */
@@ -12,6 +14,8 @@ export async function forgetMemory() {
   useSession.setState({ session: null, expired: false });
   await storageSettled();
   queue.unload();
+  unloadSittings();
+  usePapers.setState({}, true);
   queryClient.clear();
   forgetServerTime();
 }

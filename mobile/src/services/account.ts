@@ -8,6 +8,7 @@ import {
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { incomingLinks } from '@/src/platform/incoming-links';
 import { queue } from '@/src/stores/outbox-queue';
+import { discardPapersOf } from '@/src/stores/player-papers';
 import { eraseRecords } from '@/src/stores/records';
 import { currentUserId, endSession, setUser, startSession } from '@/src/stores/session';
 import { call } from './api';
@@ -65,5 +66,5 @@ export async function signOut() {
 export async function forgetAccount(userId: string) {
   await leave();
   queue.unload(userId);
-  await Promise.all([eraseRecords(userId, 'precious'), eraseRecords(userId, 'cache')]);
+  await Promise.all([eraseRecords(userId, 'precious'), eraseRecords(userId, 'cache'), discardPapersOf(userId)]);
 }
