@@ -11,11 +11,14 @@ import { questionImport } from './import/routes';
 import { live } from './live/routes';
 import { purchases } from './purchases/routes';
 import { moderation } from './moderation/routes';
+import { notebook } from './notebook/routes';
+import { practice } from './practice/routes';
 import { rekey } from './rekey/routes';
 import { results } from './results/routes';
 import { adminTests } from './tests/admin-routes';
 import { tests } from './tests/routes';
 import { wall } from './wall/routes';
+import { tracker } from './tracker/routes';
 
 export const FEATURES: Feature[] = [
   housekeeping,
@@ -25,6 +28,9 @@ export const FEATURES: Feature[] = [
   attempts,
   live,
   results,
+  practice,
+  notebook,
+  tracker,
   rekey,
   dailyFour,
   images,

@@ -6,6 +6,7 @@ import type { Db } from '../../db/database';
 import { questions } from '../../db/schema/bank';
 import { tests } from '../../db/schema/tests';
 import { dissolveAutomaticHolding } from '../live/automatic';
+import { announceRemarking, remarkPractice } from '../practice/remarking';
 import { lockFigures } from '../tests/figures';
 import { announceTests, readPaper } from '../tests/paper';
 import { tellMovedTakers } from './notices';
@@ -27,7 +28,7 @@ async function rescoreTests(tx: Db, change: KeyChange) {
 /** Changes a key and everything that follows from it in one commit. */
 export async function rekey(core: Core, questionId: string, newIndex: Key, dryRun: boolean) {
   const at = core.now();
-  const { reply, changedTests, told } = await core.transaction(async (tx) => {
+  const { reply, changedTests, told, remarked } = await core.transaction(async (tx) => {
     const thisQuestion = eq(questions.id, questionId);
     const voiding = newIndex === null && !dryRun;
     // An automatic paper that has not opened is drawn again, so that it keeps its full count.
@@ -36,16 +37,18 @@ export async function rekey(core: Core, questionId: string, newIndex: Key, dryRu
     const oldIndex = found(question, 'question').correctIndex;
     const change = { questionId, oldIndex, newIndex, at, dryRun: dryRun || oldIndex === newIndex };
     const effects = await rescoreTests(tx, change);
-    const reply = { dryRun, oldIndex, correctIndex: newIndex, tests: effects, practiceAnswers: 0 };
+    const { answers: practiceAnswers, userIds: remarked } = await remarkPractice(tx, change);
+    const reply = { dryRun, oldIndex, correctIndex: newIndex, tests: effects, practiceAnswers };
     const told: string[][] = [];
     if (!change.dryRun) {
       await tx.update(questions).set({ correctIndex: newIndex }).where(thisQuestion);
       for (const { id } of effects) told.push(await tellMovedTakers(tx, id, at));
       changedTests.push(...effects.map(({ id }) => id));
     }
-    return { reply, changedTests, told: told.flat() };
+    return { reply, changedTests, told: told.flat(), remarked };
   });
   await announceTests(core, changedTests);
+  if (!dryRun) await announceRemarking(core, remarked);
   for (const userId of new Set(told)) core.signals.send({ type: 'message.new' }, userId);
   return reply;
 }

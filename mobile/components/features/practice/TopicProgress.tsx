@@ -1,0 +1,35 @@
+import type { Topic } from '@mba/domain/api/practice';
+import { formatAccuracy, isWeak } from '@mba/domain/marking';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
+import { Badge, ProgressBar, Row, Text } from '@/components/ui';
+import { useAppNavigation } from '@/src/lib/navigation';
+
+type Progress = Pick<Topic, 'done' | 'total'>;
+
+export const doneText = ({ done, total }: Progress) => `${done}/${total} done`;
+
+export const WeakBadge = () => <Badge tone="wrong" icon={TriangleAlert} label="Weak" />;
+
+export const DoneBar = ({ name, done, total }: Progress & { name: string }) => (
+  <ProgressBar value={done / total} label={`${name} done`} className="mt-2 h-1.5" />
+);
+
+export function TopicRow({ topic }: { topic: Topic }) {
+  const navigation = useAppNavigation();
+  const { id: topicId, name, accuracy } = topic;
+  const figures = [doneText(topic), ...(accuracy === null ? [] : [`${formatAccuracy(accuracy)} accuracy`])];
+  return (
+    <Row
+      title={name}
+      aria-label={[name, ...figures, ...(isWeak(topic) ? ['weak'] : [])].join(', ')}
+      onPress={() => navigation.navigate('PracticeTopic', { topicId })}
+    >
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="hint">{figures.join(' · ')}</Text>
+        {isWeak(topic) && <WeakBadge />}
+      </View>
+      <DoneBar {...topic} />
+    </Row>
+  );
+}

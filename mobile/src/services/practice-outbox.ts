@@ -1,0 +1,130 @@
+import {
+  answerInNotebook,
+  answerPractice,
+  practiceAnswer,
+  setBookmark,
+  type Notebook,
+  type OpenQuestion,
+  type PracticeQuestion,
+  type Topic,
+} from '@mba/domain/api/practice';
+import { toIso } from '@mba/domain/india-time';
+import { accuracyOf } from '@mba/domain/marking';
+import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
+import { toast } from '@/src/lib/toast';
+import { defineJob } from '@/src/stores/outbox';
+import { call } from './api';
+import { DUE_QUESTIONS, NOTEBOOK, QUESTIONS, TOPICS, type QuestionPages } from './practice';
+import { queryClient } from './query-client';
+import { serverNow } from './server-clock';
+import { TOPIC_STATS } from './tracker';
+
+/** Once for a run of answers, when its last has gone. */
+function refreshFigures(): void {
+  if (answerJobs.payloads().length > 1) return;
+  for (const queryKey of [TOPICS, NOTEBOOK, TOPIC_STATS]) void queryClient.invalidateQueries({ queryKey });
+}
+
+export const answerJobs = defineJob({
+  kind: 'practice-answer',
+  schema: z.object({ body: practiceAnswer, fromTest: z.boolean(), correct: z.boolean() }),
+  send: ({ body, fromTest }) => call(fromTest ? answerInNotebook : answerPractice, { body }),
+  onSent({ correct }, payload) {
+    if (correct !== payload.correct)
+      toast.info(`A question's key was corrected, so your answer counts as ${correct ? 'right' : 'wrong'}.`);
+    refreshFigures();
+  },
+  onRefused(error) {
+    toast.error(`An answer was not counted. ${error.message}`);
+    refreshFigures();
+  },
+});
+
+const bookmarkJobs = defineJob({
+  kind: 'bookmark',
+  schema: z.object({ id: z.string(), bookmarked: z.boolean() }),
+  send: ({ id, bookmarked }) => call(setBookmark, { params: { id }, body: { bookmarked } }),
+  onRefused(error, { id, bookmarked }) {
+    toast.error(`The bookmark was not saved. ${error.message}`);
+    changeQuestion(id, { bookmarked: !bookmarked });
+  },
+});
+
+type Marks = Partial<Pick<PracticeQuestion, 'lastCorrect' | 'bookmarked'>>;
+
+function changePages(
+  queryKey: string[],
+  id: string,
+  change: (question: PracticeQuestion) => PracticeQuestion[],
+) {
+  queryClient.setQueriesData<QuestionPages>({ queryKey }, (held) => {
+    if (!held?.pages.some(({ items }) => items.some((question) => question.id === id))) return undefined;
+    const pages = held.pages.map((page) => ({
+      ...page,
+      items: page.items.flatMap((question) => (question.id === id ? change(question) : question)),
+    }));
+    return { ...held, pages };
+  });
+}
+
+const changeQuestion = (id: string, marks: Marks) =>
+  changePages(QUESTIONS, id, (question) => [{ ...question, ...marks }]);
+
+function countInTopic({ topicId, lastCorrect }: OpenQuestion, right: boolean, at: string) {
+  const counted = (topic: Topic): Topic => {
+    const [attempted, correct] = [topic.attempted + 1, topic.correct + Number(right)];
+    const done = Math.min(topic.total, topic.done + Number(lastCorrect === null));
+    return {
+      ...topic,
+      attempted,
+      correct,
+      done,
+      accuracy: accuracyOf(correct, attempted),
+      lastPractisedAt: at,
+    };
+  };
+  queryClient.setQueryData<{ items: Topic[] }>(
+    TOPICS,
+    (held) => held && { items: held.items.map((topic) => (topic.id === topicId ? counted(topic) : topic)) },
+  );
+}
+
+/** Right or wrong, an answer puts a due question off until another day. */
+const takeOffDueList = (id: string) =>
+  changePages(DUE_QUESTIONS, id, () => {
+    queryClient.setQueryData<Notebook>(
+      NOTEBOOK,
+      (held) => held && { ...held, due: Math.max(0, held.due - 1) },
+    );
+    return [];
+  });
+
+/** Queues an answer, and writes it into what the phone holds so that progress shows offline too. */
+export async function recordAnswer(question: OpenQuestion, chosenIndex: number, secondsTaken: number) {
+  const { id: questionId, fromTest } = question;
+  const correct = chosenIndex === question.correctIndex;
+  const body = { id: randomUUID(), questionId, chosenIndex, secondsTaken, at: toIso(serverNow()) };
+  const saved = answerJobs.enqueue({ body, fromTest, correct }, body.id);
+  takeOffDueList(questionId);
+  changeQuestion(questionId, { lastCorrect: correct });
+  if (!fromTest) countInTopic(question, correct, body.at);
+  if (!(await saved) && answerJobs.isPending(body.id))
+    toast.error('Your storage is full. Keep the app open until this answer has been sent.');
+}
+
+export function recordBookmark(id: string, bookmarked: boolean) {
+  void bookmarkJobs.enqueue({ id, bookmarked }, id);
+  changeQuestion(id, { bookmarked });
+}
+
+/** Lays the unsent changes over questions from a server that has not heard of them yet. */
+export function withUnsent(questions: PracticeQuestion[]): PracticeQuestion[] {
+  const answered = new Map(answerJobs.payloads().map(({ body, correct }) => [body.questionId, correct]));
+  const marked = new Map(bookmarkJobs.payloads().map(({ id, bookmarked }) => [id, bookmarked]));
+  return questions.map((question) => ({
+    ...question,
+    lastCorrect: answered.get(question.id) ?? question.lastCorrect,
+    bookmarked: marked.get(question.id) ?? question.bookmarked,
+  }));
+}
