@@ -62,7 +62,9 @@ export function Sidebar({ pages }: { pages: ConsolePage[] }) {
                   className={({ isActive }) =>
                     classes(
                       'flex min-h-11 items-center gap-3 rounded-option px-3 font-semibold',
-                      isActive ? 'bg-brand text-on-fill' : 'text-secondary hover:bg-muted hover:text-text',
+                      isActive
+                        ? 'bg-brand-tint text-brand shadow-[inset_4px_0_0_currentColor]'
+                        : 'text-secondary hover:bg-muted hover:text-text',
                     )
                   }
                 >

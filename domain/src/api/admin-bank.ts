@@ -98,6 +98,8 @@ export const questionFilter = bankFilter.extend({
   archived: flag.optional(),
   /** Only questions that a new test could take: not voided, and in no test. */
   available: flag.optional(),
+  /** With `available`: the test being edited, whose own questions count as free. */
+  forTestId: id.optional(),
   /** Only questions that are in no set. */
   standalone: flag.optional(),
 });

@@ -4,6 +4,7 @@ import { about } from './about/routes';
 import { account } from './account/routes';
 import { apple } from './apple/routes';
 import { attempts } from './attempts/routes';
+import { bank } from './bank/routes';
 import { dailyFour } from './daily-four/routes';
 import { deletion } from './deletion/routes';
 import { images } from './images/routes';
@@ -41,5 +42,6 @@ export const FEATURES: Feature[] = [
   questionImport,
   wall,
   moderation,
+  bank,
   // Keep one feature a line.
 ];

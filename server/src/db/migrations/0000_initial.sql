@@ -339,6 +339,7 @@ ALTER TABLE "upvotes" ADD CONSTRAINT "upvotes_user_id_users_id_fk" FOREIGN KEY (
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "apple_identities_user_id_index" ON "apple_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "questions_pool_topic_id_seq_index" ON "questions" USING btree ("pool","topic_id","seq");--> statement-breakpoint
+CREATE INDEX "questions_seq_index" ON "questions" USING btree ("seq");--> statement-breakpoint
 CREATE INDEX "questions_set_id_index" ON "questions" USING btree ("set_id");--> statement-breakpoint
 CREATE INDEX "questions_test_id_index" ON "questions" USING btree ("test_id");--> statement-breakpoint
 CREATE INDEX "images_owner_id_index" ON "images" USING btree ("owner_id");--> statement-breakpoint

@@ -49,6 +49,7 @@ export const questions = pgTable(
   },
   (table) => [
     index().on(table.pool, table.topicId, table.seq),
+    index().on(table.seq),
     index().on(table.setId),
     index().on(table.testId),
   ],
