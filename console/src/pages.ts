@@ -1,8 +1,29 @@
-import { LayoutDashboard } from 'lucide-react';
+import { CircleHelp, FileUp, FolderTree, Layers, LayoutDashboard, Timer } from 'lucide-react';
 import { OverviewPage } from './features/overview/OverviewPage';
+import { ImportPage } from './features/import/ImportPage';
+import { NewQuestionPage, QuestionPage } from './features/questions/QuestionPage';
+import { QuestionsPage } from './features/questions/QuestionsPage';
+import { NewSetPage, SetPage } from './features/sets/SetPage';
+import { SetsPage } from './features/sets/SetsPage';
+import { EditTestPage, NewTestPage } from './features/tests/BuildTestPage';
+import { TestPage } from './features/tests/TestPage';
+import { TestsPage } from './features/tests/TestsPage';
+import { TopicsPage } from './features/topics/TopicsPage';
 import type { ConsolePage } from './shell/Sidebar';
 
 /** Every page, one a line. Those with a `menu` are in the sidebar, in this order. */
 export const PAGES: ConsolePage[] = [
   { path: '/', Component: OverviewPage, menu: { label: 'Overview', icon: LayoutDashboard } },
+  { path: '/topics', Component: TopicsPage, menu: { label: 'Topics', icon: FolderTree } },
+  { path: '/questions', Component: QuestionsPage, menu: { label: 'Questions', icon: CircleHelp } },
+  { path: '/questions/new', Component: NewQuestionPage },
+  { path: '/questions/:id', Component: QuestionPage },
+  { path: '/sets', Component: SetsPage, menu: { label: 'Sets', icon: Layers } },
+  { path: '/sets/new', Component: NewSetPage },
+  { path: '/sets/:id', Component: SetPage },
+  { path: '/import', Component: ImportPage, menu: { label: 'Import', icon: FileUp } },
+  { path: '/tests', Component: TestsPage, menu: { label: 'Tests', icon: Timer } },
+  { path: '/tests/new', Component: NewTestPage },
+  { path: '/tests/:id', Component: TestPage },
+  { path: '/tests/:id/edit', Component: EditTestPage },
 ];

@@ -16,6 +16,9 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Query options for what changes by itself, such as a test's status. */
+export const WATCHED = { refetchInterval: 15_000 };
+
 export const apiQuery = <E extends Endpoint>(endpoint: E, ...input: CallArguments<E>) => ({
   queryKey: [endpoint.path, ...input],
   queryFn: (): Promise<Reply<E>> => call(endpoint, ...input),
@@ -25,13 +28,18 @@ export const useApi = <E extends Endpoint>(endpoint: E, ...input: CallArguments<
   useQuery(apiQuery(endpoint, ...input));
 
 /** One page of a list at a time; a change of `input` goes back to the first. Give `paging` to the table. */
-export function usePaged<E extends Endpoint & { query: object }>(endpoint: E, input: CallInput<E>) {
+export function usePaged<E extends Endpoint & { query: object }>(
+  endpoint: E,
+  input: CallInput<E>,
+  options?: typeof WATCHED,
+) {
   const list = JSON.stringify(input);
   const [trail, setTrail] = useState({ list, cursors: [] as string[] });
   const cursors = trail.list === list ? trail.cursors : [];
   const page = { ...input, query: { ...(input as { query?: object }).query, cursor: cursors.at(-1) } };
   const query = useQuery({
     ...apiQuery(endpoint, ...([page] as unknown as CallArguments<E>)),
+    ...options,
     placeholderData: keepPreviousData,
   });
   const next = query.isPlaceholderData ? undefined : (query.data as { next?: string } | undefined)?.next;

@@ -26,7 +26,7 @@ export function BankFilters({ filters, onChange, withPool, children }: BankFilte
         type="search"
         className="!basis-56"
         maxLength={BANK_LIMITS.search}
-        defaultValue={filters.search}
+        value={filters.search ?? ''}
         onChange={set('search')}
       />
       {withPool && (

@@ -24,6 +24,8 @@ interface PickerProps {
   standalone?: boolean;
   /** The topic that the search starts in. */
   topicId?: string;
+  /** The test being edited, whose own questions stay on offer. */
+  forTestId?: string;
   most: number;
   value: AdminQuestion[];
   onChange(questions: AdminQuestion[]): void;
@@ -41,6 +43,7 @@ function Chooser({
   pool,
   standalone,
   topicId,
+  forTestId,
   most,
   value,
   onChange,
@@ -49,7 +52,14 @@ function Chooser({
   const [filters, setFilters] = useState<Filters>({ topicId });
   const search = useSettled(filters.search);
   const { query, paging } = usePaged(listQuestions, {
-    query: { ...filters, search, pool, available: 'true', standalone: standalone ? 'true' : undefined },
+    query: {
+      ...filters,
+      search,
+      pool,
+      forTestId,
+      available: 'true',
+      standalone: standalone ? 'true' : undefined,
+    },
   });
   const fits = (count: number) => value.length + count <= most;
   const addSet = useMutation({
