@@ -71,14 +71,14 @@ const pagesOf = (
   refetchOnWindowFocus: false,
 });
 
-const topicPages = (topicId: string, filter: PracticeFilter) =>
-  pagesOf([...QUESTIONS, 'topic', topicId, filter], (cursor, signal) =>
+const topicPages = (topicId: string, filter?: PracticeFilter) =>
+  pagesOf([...QUESTIONS, 'topic', topicId, filter ?? 'ahead'], (cursor, signal) =>
     call(listTopicQuestions, { params: { id: topicId }, query: { ...filter, cursor } }, { signal }),
   );
 
 /** The questions that come next in a topic, kept on the phone. */
 export const useTopicPages = (topicId: string) =>
-  useInfiniteQuery({ ...topicPages(topicId, {}), ...persisted(questionPages) });
+  useInfiniteQuery({ ...topicPages(topicId), ...persisted(questionPages) });
 
 export const useFilteredPages = (topicId: string, filter: PracticeFilter, enabled: boolean) =>
   useInfiniteQuery({ ...topicPages(topicId, filter), enabled });

@@ -19,7 +19,7 @@ export function ContinueCard({ topics }: { topics: Topic[] }) {
   if (!topic) return null;
   return (
     <Touchable
-      aria-label={`Continue ${topic.name}, ${doneText(topic)}`}
+      aria-label={`Continue ${topic.name}, ${SECTION_NAMES[topic.section]}, ${doneText(topic)}`}
       onPress={() => navigation.navigate('PracticeTopic', { topicId: topic.id })}
       className="flex-row items-center gap-3 rounded-row bg-brand-from p-5"
     >

@@ -37,7 +37,7 @@ function SectionRow({ section, topics }: { section: Section; topics: Topic[] }) 
       aria-label={`${name}, ${hint}`}
       onPress={() => navigation.navigate('PracticeSection', { section })}
     >
-      <DoneBar name={name} {...progress} />
+      <DoneBar name={name} {...progress} className="mt-2" />
     </Row>
   );
 }

@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { QuestionView } from '@/components/features/question/QuestionView';
 import { Screen, ScreenHeader } from '@/components/layout';
 import { useAppNavigation } from '@/src/lib/navigation';
+import { usePracticeImages } from '@/src/stores/practice-images';
 import { LockedQuestion } from './LockedQuestion';
 import { SittingFooter } from './SittingFooter';
 import { SittingProgress } from './SittingProgress';
@@ -27,6 +28,7 @@ interface SittingProps {
 }
 
 function Page({ sitting, question }: { sitting: SittingState; question: PracticeQuestion }) {
+  const imageAt = usePracticeImages(sitting.list);
   if (question.locked) {
     return (
       <ScrollView contentContainerClassName="grow justify-center px-5">
@@ -36,13 +38,18 @@ function Page({ sitting, question }: { sitting: SittingState; question: Practice
   }
   const { list, position, outcomes, choose } = sitting;
   const setOf = ({ setId }: PracticeQuestion) => list.sets.find(({ id }) => id === setId);
+  const set = setOf(question);
   const next = list.items[position + 1];
   const outcome = outcomes[question.id];
   const number = list.items.length > 1 && `Question ${position + 1} of ${list.items.length}`;
   const { correctIndex, explanation } = question;
   return (
     <QuestionView
-      question={{ ...question, set: setOf(question) }}
+      question={{
+        ...question,
+        imageUrl: imageAt(question.imageUrl),
+        set: set && { ...set, imageUrl: imageAt(set.imageUrl) },
+      }}
       heading={[number, DIFFICULTY_NAMES[question.difficulty]].filter(Boolean).join(' · ')}
       upcoming={next && !next.locked ? [{ ...next, set: setOf(next) }] : []}
       chosenIndex={outcome?.chosenIndex ?? null}

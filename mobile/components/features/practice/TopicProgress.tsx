@@ -3,6 +3,7 @@ import { formatAccuracy, isWeak } from '@mba/domain/marking';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import { Badge, ProgressBar, Row, Text } from '@/components/ui';
+import { cn } from '@/src/lib/cn';
 import { useAppNavigation } from '@/src/lib/navigation';
 
 type Progress = Pick<Topic, 'done' | 'total'>;
@@ -11,8 +12,8 @@ export const doneText = ({ done, total }: Progress) => `${done}/${total} done`;
 
 export const WeakBadge = () => <Badge tone="wrong" icon={TriangleAlert} label="Weak" />;
 
-export const DoneBar = ({ name, done, total }: Progress & { name: string }) => (
-  <ProgressBar value={done / total} label={`${name} done`} className="mt-2 h-1.5" />
+export const DoneBar = ({ name, done, total, className }: Progress & { name: string; className: string }) => (
+  <ProgressBar value={done / total} label={`${name} done`} className={cn('h-1.5', className)} />
 );
 
 export function TopicRow({ topic }: { topic: Topic }) {
@@ -25,11 +26,11 @@ export function TopicRow({ topic }: { topic: Topic }) {
       aria-label={[name, ...figures, ...(isWeak(topic) ? ['weak'] : [])].join(', ')}
       onPress={() => navigation.navigate('PracticeTopic', { topicId })}
     >
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="hint">{figures.join(' · ')}</Text>
+      <Text variant="hint">{figures.join(' · ')}</Text>
+      <View className="flex-row items-center gap-3">
+        <DoneBar {...topic} className="my-2 flex-1" />
         {isWeak(topic) && <WeakBadge />}
       </View>
-      <DoneBar {...topic} />
     </Row>
   );
 }

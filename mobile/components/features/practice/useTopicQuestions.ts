@@ -1,6 +1,7 @@
 import type { PracticeFilter } from '@mba/domain/api/practice';
 import { useEffect } from 'react';
 import { useFilteredPages, useTopicPages } from '@/src/services/practice';
+import { usePracticeImages } from '@/src/stores/practice-images';
 import { joinPages } from './next-sitting';
 
 /** The first page is shown at once, and the rest are fetched behind it for use offline. */
@@ -19,8 +20,10 @@ export function useTopicQuestions(topicId: string, filter: PracticeFilter) {
   const asksServer = hasNextPage && Boolean(filter.difficulty ?? filter.show);
   const filtered = useFilteredPages(topicId, filter, asksServer);
   const query = asksServer ? filtered : ahead;
+  const held = joinPages([...(asksServer ? (filtered.data?.pages ?? []) : []), ...pages]);
+  usePracticeImages(held);
   return {
-    held: joinPages([...(asksServer ? (filtered.data?.pages ?? []) : []), ...pages]),
+    held,
     /** The query whose state explains an empty list. */
     query,
     /** Answered questions have moved to the back on the server, so reading again brings new ones. */

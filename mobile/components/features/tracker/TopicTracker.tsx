@@ -16,7 +16,7 @@ function TopicBar({ stat }: { stat: TopicStat }) {
   const accuracy = formatAccuracy(stat.accuracy);
   return (
     <Card
-      aria-label={`${name}, ${correct} of ${attempted} right, ${accuracy}${weak ? ', weak' : ''}`}
+      aria-label={`${name}, ${weak ? 'weak, ' : ''}${correct}/${attempted}, ${accuracy} right`}
       onPress={() => navigation.navigate('PracticeTopic', { topicId })}
       className="gap-2 rounded-row p-4"
     >

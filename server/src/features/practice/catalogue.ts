@@ -23,7 +23,8 @@ async function readTopics(db: Db) {
   return new Map(rows.map((row) => [row.id, { ...row, total: 0, edition: '', ...counts.get(row.id) }]));
 }
 
-function readOutline(db: Db, topicId: string) {
+// Async, because a bare query would run again each time that the cache's reader awaits it.
+async function readOutline(db: Db, topicId: string) {
   const { id, setId, seq, difficulty, premium, correctIndex } = questions;
   return db
     .select({ id, setId, seq, difficulty, premium, correctIndex })
