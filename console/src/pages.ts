@@ -1,4 +1,6 @@
-import { CircleHelp, FileUp, FolderTree, Layers, LayoutDashboard, Timer } from 'lucide-react';
+import { Bell, CalendarCheck, CircleHelp, FileUp, FolderTree, Layers, LayoutDashboard, Timer } from 'lucide-react';
+import { DailyFourPage } from './features/daily-four/DailyFourPage';
+import { MessagesPage } from './features/messages/MessagesPage';
 import { OverviewPage } from './features/overview/OverviewPage';
 import { ImportPage } from './features/import/ImportPage';
 import { NewQuestionPage, QuestionPage } from './features/questions/QuestionPage';
@@ -26,4 +28,6 @@ export const PAGES: ConsolePage[] = [
   { path: '/tests/new', Component: NewTestPage },
   { path: '/tests/:id', Component: TestPage },
   { path: '/tests/:id/edit', Component: EditTestPage },
+  { path: '/daily-four', Component: DailyFourPage, menu: { label: 'Daily four', icon: CalendarCheck } },
+  { path: '/messages', Component: MessagesPage, menu: { label: 'Messages', icon: Bell } },
 ];

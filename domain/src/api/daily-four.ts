@@ -33,7 +33,7 @@ export const listPlannedFours = endpoint({
   method: 'GET',
   path: '/admin/api/daily-four',
   summary: "Today's four, then those published for later days",
-  reply: z.object({ items: z.array(plannedFour) }),
+  reply: z.object({ today: day, items: z.array(plannedFour) }),
 });
 
 export const publishDailyFour = endpoint({

@@ -18,6 +18,7 @@ export interface PushDevice {
   /** Null where an app cannot open them. */
   openSettings: (() => Promise<void>) | null;
   show(notice: Notice): Promise<void>;
+  remindsWhenClosed: boolean;
   /** Replaces every reminder that is waiting. */
   schedule(reminders: Reminder[]): Promise<void>;
   /** Removes what is waiting and what is on show. */

@@ -37,6 +37,8 @@ export const pushDevice: PushDevice = {
     await submit(notice, { channelId });
   },
 
+  remindsWhenClosed: true,
+
   async schedule(reminders) {
     await ensureChannel();
     await Notifications.cancelAllScheduledNotificationsAsync();

@@ -8,8 +8,11 @@ const onShow = new Set<Notification>();
 let timers: ReturnType<typeof setTimeout>[] = [];
 let isQuiet = () => false;
 
+// Browsers on Android have the class, but its constructor throws.
+const isSupported = () => 'Notification' in window && !navigator.userAgent.includes('Android');
+
 async function show(notice: Notice) {
-  if (isQuiet()) return;
+  if (!isSupported() || isQuiet() || Notification.permission !== 'granted') return;
   const notification = new Notification(notice.title, { body: notice.body, tag: notice.id });
   onShow.add(notification);
   notification.onclose = () => onShow.delete(notification);
@@ -22,7 +25,7 @@ async function show(notice: Notice) {
 
 /** A browser has no scheduler, so reminders come only while the page is open. */
 export const pushDevice: PushDevice = {
-  permission: async () => ('Notification' in window ? PERMISSIONS[Notification.permission] : 'unsupported'),
+  permission: async () => (isSupported() ? PERMISSIONS[Notification.permission] : 'unsupported'),
 
   async ask() {
     await Notification.requestPermission();
@@ -30,6 +33,7 @@ export const pushDevice: PushDevice = {
 
   openSettings: null,
   show,
+  remindsWhenClosed: false,
 
   async schedule(reminders) {
     timers.forEach(clearTimeout);

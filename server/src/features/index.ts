@@ -10,6 +10,7 @@ import { deletion } from './deletion/routes';
 import { images } from './images/routes';
 import { questionImport } from './import/routes';
 import { live } from './live/routes';
+import { messages } from './messages/routes';
 import { purchases } from './purchases/routes';
 import { moderation } from './moderation/routes';
 import { notebook } from './notebook/routes';
@@ -43,5 +44,6 @@ export const FEATURES: Feature[] = [
   wall,
   moderation,
   bank,
+  messages,
   // Keep one feature a line.
 ];

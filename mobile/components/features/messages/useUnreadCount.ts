@@ -1,3 +1,3 @@
-export function useUnreadCount(): number {
-  return 0;
-}
+import { useInbox } from '@/src/services/messages';
+
+export const useUnreadCount = (): number => useInbox().data?.pages[0]?.unread ?? 0;

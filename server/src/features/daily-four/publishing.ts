@@ -60,7 +60,7 @@ export async function publishFour(core: Core, day: string, questionIds: string[]
   return { day, byAdmin: true, notified: day === today, questions };
 }
 
-export async function plannedFours(core: Core): Promise<PlannedFour[]> {
+export async function plannedFours(core: Core) {
   const now = core.now();
   await dailyFourOn(core, now);
   const rows = await core.db
@@ -68,10 +68,11 @@ export async function plannedFours(core: Core): Promise<PlannedFour[]> {
     .from(dailyFours)
     .where(gte(dailyFours.day, indianDate(now)))
     .orderBy(dailyFours.day);
-  return Promise.all(
+  const items = await Promise.all(
     rows.map(async ({ questionIds, ...row }) => ({
       ...row,
       questions: await eligibleAmong(core.db, questionIds),
     })),
   );
+  return { today: indianDate(now), items };
 }

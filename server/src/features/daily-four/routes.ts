@@ -10,7 +10,7 @@ export const dailyFour: Feature = {
       const now = core.now();
       return { day: indianDate(now), items: await eligibleAmong(core.db, await dailyFourOn(core, now)) };
     }),
-    route(listPlannedFours, async (core) => ({ items: await plannedFours(core) })),
+    route(listPlannedFours, plannedFours),
     route(publishDailyFour, (core, { params, body }) => publishFour(core, params.day, body.questionIds)),
   ],
   jobs: [{ name: 'notify the daily four', everyMs: 3 * SECOND, run: notifyWhenDue }],
