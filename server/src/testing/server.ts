@@ -109,6 +109,8 @@ export async function startServer(options: ServerOptions = {}) {
       return running().http;
     },
     clock,
+    /** The settings that name this database, for a process of its own to open after `stop`. */
+    storage: storage.environment,
     /** The last sign-in code sent to each address. */
     codes,
     nobody: clientOf(() => running().http),
