@@ -1,4 +1,13 @@
-import { Bell, CalendarCheck, CircleHelp, FileUp, FolderTree, Layers, LayoutDashboard, Timer } from 'lucide-react';
+import {
+  Bell,
+  CalendarCheck,
+  CircleHelp,
+  FileUp,
+  FolderTree,
+  Layers,
+  LayoutDashboard,
+  Timer,
+} from 'lucide-react';
 import { DailyFourPage } from './features/daily-four/DailyFourPage';
 import { MessagesPage } from './features/messages/MessagesPage';
 import { OverviewPage } from './features/overview/OverviewPage';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { id, section } from './common';
 import { endpoint } from './endpoint';
+import { practiceQuestions } from './practice';
 
 export const DAILY_FOUR = { size: 4, notifyHour: 8, daysAhead: 60 } as const;
 
@@ -11,6 +12,13 @@ export const getDailyFour = endpoint({
   path: '/daily-four',
   summary: "An outline of today's four free questions",
   reply: z.object({ day, items: z.array(z.object({ id: z.string(), section, topicName: z.string() })) }),
+});
+
+export const listDailyFourQuestions = endpoint({
+  method: 'GET',
+  path: '/daily-four/questions',
+  summary: "Today's four free questions, to answer as practice",
+  reply: practiceQuestions,
 });
 
 export const dailyFourChoice = z.object({

@@ -1,4 +1,4 @@
-import { getDailyFour } from '@mba/domain/api/daily-four';
+import { getDailyFour, listDailyFourQuestions } from '@mba/domain/api/daily-four';
 import { indianDate, MINUTE } from '@mba/domain/india-time';
 import { useQuery } from '@tanstack/react-query';
 import { call } from './api';
@@ -18,3 +18,12 @@ export function useDailyFour() {
     ...persisted(getDailyFour.reply),
   });
 }
+
+/** `day` only names the copy on the phone: the server always gives its own today's. */
+export const useDailyFourQuestions = (day: string) =>
+  useQuery({
+    queryKey: [...DAILY_FOUR, day, 'questions'],
+    queryFn: ({ signal }) => call(listDailyFourQuestions, {}, { signal }),
+    refetchOnMount: 'always',
+    ...persisted(listDailyFourQuestions.reply),
+  });
