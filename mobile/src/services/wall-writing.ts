@@ -1,0 +1,73 @@
+import { uploadPostImage } from '@mba/domain/api/images';
+import * as api from '@mba/domain/api/wall';
+import { useMutation } from '@tanstack/react-query';
+import { backoffMs } from '@/src/lib/backoff';
+import { ApiError, call } from './api';
+import { queryClient } from './query-client';
+import { changeFeed, dropFromFeed, FEED, showPost, threadKey, WALL } from './wall-cache';
+import { nullIfGone } from './wall-reading';
+
+/** Each write to the wall is harmless to repeat, so one whose answer never came is sent once more. */
+export const useWallWrite = <Argument, Result>(write: (argument: Argument) => Promise<Result>) =>
+  useMutation({
+    mutationFn: (argument: Argument) => write(argument),
+    retry: (failures, error) => failures < 1 && error instanceof ApiError && (error.status ?? 500) >= 500,
+    retryDelay: () => backoffMs(1),
+  });
+
+const refreshThread = (postId: string) => queryClient.invalidateQueries({ queryKey: threadKey(postId) });
+const addressOf = (reply: api.PostReply) => ({ id: reply.postId, replyId: reply.id });
+
+export const uploadImage = (form: FormData) => call(uploadPostImage, {}, { form });
+
+export async function savePost({ id, ...body }: api.PostDraft, editedId?: string) {
+  const post = editedId
+    ? await call(api.editPost, { params: { id: editedId }, body })
+    : await call(api.createPost, { body: { id, ...body } });
+  showPost(post);
+  void queryClient.invalidateQueries({ queryKey: FEED });
+}
+
+export async function deletePost(id: string) {
+  await call(api.deletePost, { params: { id } }).catch(nullIfGone);
+  dropFromFeed(id);
+}
+
+export async function reportPost(id: string) {
+  const post = await call(api.reportPost, { params: { id } }).catch(nullIfGone);
+  if (post && !post.hidden) return;
+  dropFromFeed(id);
+  void refreshThread(id);
+}
+
+export async function setUpvote({ id, upvoted }: Pick<api.Post, 'id' | 'upvoted'>) {
+  showPost(await call(api.setUpvote, { params: { id }, body: { upvoted } }));
+}
+
+export async function sendReply(postId: string, body: api.ReplyDraft) {
+  await call(api.createReply, { params: { id: postId }, body });
+  await refreshThread(postId);
+}
+
+export async function deleteReply(reply: api.PostReply) {
+  await call(api.deleteReply, { params: addressOf(reply) }).catch(nullIfGone);
+  await refreshThread(reply.postId);
+}
+
+export async function toggleAccepted(reply: api.PostReply) {
+  await call(api.setAccepted, { params: addressOf(reply), body: { accepted: !reply.accepted } });
+  await refreshThread(reply.postId);
+}
+
+export async function blockAuthor(id: string) {
+  await call(api.blockAuthor, { params: { id } });
+  changeFeed((items) => items.filter(({ authorId }) => authorId !== id));
+  void queryClient.invalidateQueries({ queryKey: WALL });
+}
+
+export async function unblockAuthor(id: string) {
+  await call(api.unblockAuthor, { params: { id } });
+  // Their posts may belong anywhere among the loaded pages.
+  void queryClient.resetQueries({ queryKey: FEED });
+  await queryClient.invalidateQueries({ queryKey: WALL });
+}
