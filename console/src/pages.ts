@@ -1,8 +1,10 @@
 import {
+  BadgeCheck,
   Bell,
   CalendarCheck,
   CircleHelp,
   FileUp,
+  Flag,
   FolderTree,
   Layers,
   LayoutDashboard,
@@ -10,6 +12,8 @@ import {
 } from 'lucide-react';
 import { DailyFourPage } from './features/daily-four/DailyFourPage';
 import { MessagesPage } from './features/messages/MessagesPage';
+import { ExpertsPage } from './features/experts/ExpertsPage';
+import { ReportedPostsPage } from './features/moderation/ReportedPostsPage';
 import { OverviewPage } from './features/overview/OverviewPage';
 import { ImportPage } from './features/import/ImportPage';
 import { NewQuestionPage, QuestionPage } from './features/questions/QuestionPage';
@@ -39,4 +43,6 @@ export const PAGES: ConsolePage[] = [
   { path: '/tests/:id/edit', Component: EditTestPage },
   { path: '/daily-four', Component: DailyFourPage, menu: { label: 'Daily four', icon: CalendarCheck } },
   { path: '/messages', Component: MessagesPage, menu: { label: 'Messages', icon: Bell } },
+  { path: '/reports', Component: ReportedPostsPage, menu: { label: 'Reported posts', icon: Flag } },
+  { path: '/experts', Component: ExpertsPage, menu: { label: 'Experts', icon: BadgeCheck } },
 ];
