@@ -33,7 +33,7 @@ test('Acceptance check 10: Daily four', async ({ page, otherPage: admin, server,
   await addQuestions(server, 4, { section: 'VERBAL' });
   await catchNotifications(page, 'granted');
   await openApp('wall');
-  const card = page.getByRole('button', { name: /^Daily four/ });
+  const card = page.getByRole('button', { name: /^Daily four/i });
   await expect(card).toBeVisible();
 
   await openConsole(admin, server, 'daily-four');

@@ -48,12 +48,8 @@ export function FloatingTabBar({ state, navigation, tabs }: FloatingTabBarProps)
                 aria-label={unread > 0 ? `${name}, ${unread} unread` : name}
                 aria-selected={selected}
                 onPress={() => navigation.navigate(name)}
-                className="flex-1 items-center justify-center rounded-full"
+                className="flex-1 flex-col-reverse items-center justify-center rounded-full"
               >
-                <View className="px-1.5">
-                  {icon && <Icon icon={icon} size={22} colour={selected ? 'onFill' : 'secondary'} />}
-                  <CountDot count={unread} />
-                </View>
                 <Text
                   numberOfLines={1}
                   maxFontSizeMultiplier={1.15}
@@ -64,6 +60,11 @@ export function FloatingTabBar({ state, navigation, tabs }: FloatingTabBarProps)
                 >
                   {name}
                 </Text>
+                {/* Drawn above the name but placed after it, so the visible words follow the label's order. */}
+                <View className="px-1.5">
+                  {icon && <Icon icon={icon} size={22} colour={selected ? 'onFill' : 'secondary'} />}
+                  <CountDot count={unread} />
+                </View>
               </Touchable>
             );
           })}

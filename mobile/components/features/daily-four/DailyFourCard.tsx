@@ -14,7 +14,6 @@ export function DailyFourCard() {
   const topics = new Set(useDailyFour().data?.items.map(({ topicName }) => topicName));
   return (
     <Card
-      aria-label="Daily four: today's four free questions"
       onPress={() => navigation.navigate('DailyFour')}
       className="flex-row items-center rounded-row border-brand bg-brand-tint p-4"
     >
