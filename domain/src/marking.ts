@@ -56,14 +56,22 @@ export interface Marks extends Counts {
   topics: TopicTallies;
 }
 
-export function markPaper(questions: KeyedQuestion[], choices: Choice[]): Marks {
-  const marks: Marks = { correct: 0, wrong: 0, skipped: 0, score: 0, sections: [], topics: {} };
+// Named fields, since `counts[verdict]` defeats the engine's caches and doubles the cost of marking.
+function count(counts: Counts, verdict: keyof Counts): void {
+  if (verdict === 'correct') counts.correct += 1;
+  else if (verdict === 'wrong') counts.wrong += 1;
+  else counts.skipped += 1;
+}
+
+/** The answered questions are counted into `topics`, which may already hold a user's earlier ones. */
+export function markPaper(questions: KeyedQuestion[], choices: Choice[], topics: TopicTallies = {}): Marks {
+  const marks: Marks = { correct: 0, wrong: 0, skipped: 0, score: 0, sections: [], topics };
   questions.forEach(({ key, sectionIndex, topicId }, position) => {
     const section = (marks.sections[sectionIndex] ??= { correct: 0, wrong: 0, skipped: 0 });
     const verdict = verdictOf(choices[position] ?? null, key);
     if (verdict === 'voided') return;
-    marks[verdict] += 1;
-    section[verdict] += 1;
+    count(marks, verdict);
+    count(section, verdict);
     if (verdict === 'skipped') return;
     const tally = tallyIn(marks.topics, topicId);
     tally[0] += 1;
@@ -75,7 +83,8 @@ export function markPaper(questions: KeyedQuestion[], choices: Choice[]): Marks 
 
 /** Adds `change` into `tallies`, or takes it away when `sign` is −1. */
 export function addTallies(tallies: TopicTallies, change: TopicTallies, sign: 1 | -1 = 1): TopicTallies {
-  for (const [topicId, [attempted, correct]] of Object.entries(change)) {
+  for (const topicId in change) {
+    const [attempted, correct] = change[topicId] as TopicTallies[string];
     const tally = tallyIn(tallies, topicId);
     tally[0] += sign * attempted;
     tally[1] += sign * correct;

@@ -23,6 +23,12 @@ export const emptyHistogram = (questions: number): Histogram => ({
   counts: Array<number>(questions * (MARKS.correct - MARKS.wrong) + 1).fill(0),
 });
 
+/** The histogram whose cells these are. */
+export const histogramOf = (counts: number[]): Histogram => ({
+  lowest: ((counts.length - 1) / (MARKS.correct - MARKS.wrong)) * MARKS.wrong,
+  counts,
+});
+
 export function countScore({ lowest, counts }: Histogram, score: number, takers = 1): void {
   counts[score - lowest] = (counts[score - lowest] ?? 0) + takers;
 }

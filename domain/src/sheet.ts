@@ -43,15 +43,12 @@ export function sheetLayout(
   };
 }
 
-export const blankSheet = (questions: number): Sheet => ({
-  entries: Array.from({ length: questions }, () => ({
-    choice: null,
-    changedAt: NEVER,
-    timeMs: 0,
-    marked: false,
-  })),
-  markedAt: NEVER,
-});
+export function blankSheet(questions: number): Sheet {
+  const entries: Entry[] = [];
+  while (entries.length < questions)
+    entries.push({ choice: null, changedAt: NEVER, timeMs: 0, marked: false });
+  return { entries, markedAt: NEVER };
+}
 
 export class ForeignQuestionError extends Error {
   constructor(questionId: string) {
@@ -64,7 +61,12 @@ export class ForeignQuestionError extends Error {
  * so repeated and reordered requests are harmless. `held` is left as it was.
  */
 export function mergeSheet(held: Sheet, changes: SheetInput, layout: SheetLayout, elapsedMs: number): Sheet {
-  const entries = held.entries.map((entry) => ({ ...entry }));
+  const entries = held.entries.map(({ choice, changedAt, timeMs, marked }) => ({
+    choice,
+    changedAt,
+    timeMs,
+    marked,
+  }));
   const positionOf = (id: string) => layout.positions.get(id) ?? -1;
   const entryOf = (id: string, position = positionOf(id)): Entry => {
     const entry = entries[position];

@@ -12,12 +12,31 @@ const milliseconds = z
   .min(0, A_TIME)
   .max(20 * DAY, A_TIME);
 
+/** Values by question id. z.record would copy the map and allocate for each entry: a third of a submission's cost. */
+function byQuestion<Value extends z.ZodType>(value: Value, isPlainlyValid: (given: unknown) => boolean) {
+  const record = z.record(z.string(), value, 'Give an object whose keys are question ids.');
+  const { $schema, ...described } = z.toJSONSchema(record);
+  const check = (given: unknown, context: z.RefinementCtx) => {
+    if (given?.constructor === Object && Object.values(given).every(isPlainlyValid)) return;
+    for (const { message, path } of record.safeParse(given).error?.issues.slice(0, 1) ?? []) {
+      context.addIssue({ code: 'custom', message, path });
+    }
+  };
+  return z.unknown().superRefine(check).meta(described) as unknown as typeof record;
+}
+
+const choices = byQuestion(
+  optionIndex.nullable(),
+  (given) => given === null || given === 0 || given === 1 || given === 2 || given === 3,
+);
+const times = byQuestion(milliseconds, (given) => typeof given === 'number' && given >= 0 && given <= DAY);
+
 /** It may hold only what changed. Stamps count from the attempt's start. */
 export const sheetInput = z.object({
-  answers: z.record(z.string(), optionIndex.nullable()).optional(),
-  changedAt: z.record(z.string(), milliseconds).optional(),
+  answers: choices.optional(),
+  changedAt: times.optional(),
   /** The whole time on each question so far. */
-  timeSpentMs: z.record(z.string(), milliseconds).optional(),
+  timeSpentMs: times.optional(),
   /** Every question that is marked for review, as at `markedAt`. */
   marked: z.array(id).max(LIMITS.questionsPerTest).optional(),
   markedAt: milliseconds.optional(),

@@ -32,7 +32,7 @@ export class SharedCache<Value> {
     return this.entries.get(key)?.loading ?? this.reload(key);
   }
 
-  /** The value if it is already here. Safe inside a transaction. */
+  /** The value if it is already here. */
   peek(key: string): Value | undefined {
     return this.entries.get(key)?.value;
   }

@@ -44,6 +44,8 @@ export const isAnyOf = (column: Column, values: readonly (string | number)[]): S
 /** Many rows as one parameter, for `json_to_recordset`. */
 export const asJson = (value: unknown): SQL => sql`${JSON.stringify(value)}::text::json`;
 
+export const DEADLOCK = '40P01';
+
 /** The driver's own error. Drizzle's wrapper quotes the parameters, which must stay out of logs. */
 export const driverError = (error: unknown): unknown =>
   error instanceof DrizzleQueryError ? error.cause : error;

@@ -1,11 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
-import { BIGINT_TYPE, type Channel, type Database, errorCode, StartError } from './database';
+import { BIGINT_TYPE, type Channel, type Database, DEADLOCK, errorCode, StartError } from './database';
 
 pg.types.setTypeParser(BIGINT_TYPE, Number);
 
-const DEADLOCK = '40P01';
 const CHANNEL = 'mba_prep';
 // A lost connection also fails its queries, which is where it is handled; unheard, the event would end the process.
 const ignore = () => {};

@@ -1,5 +1,5 @@
 import multipart from '@fastify/multipart';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyBodyParser, FastifyInstance, FastifyRequest } from 'fastify';
 import type { Upload } from '../core/feature';
 import { Refusal } from '../core/refusal';
 import { errorCode } from '../db/database';
@@ -8,15 +8,17 @@ import { megabytes } from './errors';
 export async function acceptBodies(app: FastifyInstance): Promise<void> {
   app.removeAllContentTypeParsers();
   // Clients label an empty body in many ways, so whatever is not an upload is read as JSON or nothing.
-  app.addContentTypeParser('*', { parseAs: 'string' }, (_request, text, done) => {
+  const readJson: FastifyBodyParser<string> = (_request, text, done) => {
     let body: unknown;
     try {
-      body = text === '' ? undefined : JSON.parse(text as string);
+      body = text === '' ? undefined : JSON.parse(text);
     } catch {
       return done(new Refusal('invalid', 'The request body is not valid JSON.'));
     }
     done(null, body);
-  });
+  };
+  // The usual type is named because Fastify caches the look-up only for a named one.
+  app.addContentTypeParser(['application/json', '*'], { parseAs: 'string' }, readJson);
   await app.register(multipart);
 }
 

@@ -246,7 +246,8 @@ CREATE TABLE "corrections" (
 CREATE TABLE "test_figures" (
 	"test_id" text PRIMARY KEY NOT NULL,
 	"key_version" integer DEFAULT 1 NOT NULL,
-	"figures" json NOT NULL
+	"scores" integer[] NOT NULL,
+	"details" bigint[] NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "tests" (

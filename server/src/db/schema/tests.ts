@@ -1,7 +1,17 @@
 import type { MockExam, Section, TestKind } from '@mba/domain/exams';
-import type { Figures } from '@mba/domain/figures';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, json, pgTable, smallint, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  json,
+  pgTable,
+  smallint,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { sequence, time } from '../columns';
 import { owner } from './account';
 import { topics } from './bank';
@@ -39,7 +49,9 @@ const test = () =>
 export const testFigures = pgTable('test_figures', {
   testId: test().primaryKey(),
   keyVersion: integer().notNull().default(1),
-  figures: json().$type<Figures>().notNull(),
+  /** Flat, so that a statement can add to them; features/tests/figures.ts has the layout. */
+  scores: integer().array().notNull(),
+  details: bigint({ mode: 'number' }).array().notNull(),
 });
 
 /** An attempt is in progress while its score is null. */

@@ -6,11 +6,10 @@ import { choicesOf, ForeignQuestionError, mergeSheet } from '@mba/domain/sheet';
 import { batched } from '../../core/batch';
 import { type Core, perServer } from '../../core/core';
 import { Refusal } from '../../core/refusal';
-import type { Db } from '../../db/database';
-import { TallyChanges } from '../account/topic-tallies';
-import { type HeldFigures, lockFigures, writeFigures } from '../tests/figures';
-import { type Paper, paperWithin } from '../tests/paper';
-import { type AttemptRow, isScored, lockRunning, writeAttempts } from './attempt-rows';
+import { blankFigures } from '../tests/figures';
+import { type Paper, papers } from '../tests/paper';
+import { isScored } from './attempt-rows';
+import { readRunning, type RunningAttempt, type Taker, writeAll, type Writes } from './commit-queries';
 import { packSheet, unpackSheet } from './packed-sheet';
 import type { HeldAttempt } from './views';
 
@@ -26,50 +25,31 @@ export interface Change {
 /** Null when the change did not apply: the attempt is not this user's, not running, or out of time. */
 type Outcome = HeldAttempt | Refusal | null;
 
-/** What one transaction has locked and is changing. */
-interface Desk {
-  running: Map<string, AttemptRow>;
-  papers: Map<string, Paper>;
-  figures: Map<string, HeldFigures>;
-  changed: Map<string, AttemptRow>;
-  tallies: TallyChanges;
-}
+const MOST_TRIES = 10;
 
-async function openDesk(core: Core, tx: Db, changes: Change[]): Promise<Desk> {
-  const rows = await lockRunning(
-    tx,
-    changes.map(({ attemptId }) => attemptId),
-  );
-  const running = new Map(rows.map((row) => [row.id, row]));
-  const ending = changes.flatMap(
-    ({ intent, attemptId }) => (intent !== 'save' && running.get(attemptId)?.testId) || [],
-  );
-  const figures = new Map((await lockFigures(tx, [...new Set(ending)])).map((held) => [held.testId, held]));
-  const papers = new Map<string, Paper>();
-  for (const testId of new Set(rows.map((row) => row.testId))) {
-    papers.set(testId, await paperWithin(core, tx, testId, figures.get(testId)?.keyVersion));
-  }
-  return { running, papers, figures, changed: new Map(), tallies: new TallyChanges() };
-}
-
-function score(desk: Desk, { row, sheet, paper }: HeldAttempt): HeldAttempt['scores'] {
-  const { figures } = desk.figures.get(row.testId) as HeldFigures;
-  const marks = markPaper(paper.questions, choicesOf(sheet));
+function score({ row, sheet, paper }: HeldAttempt, taker: Taker, writes: Writes): void {
+  // Live tests stay out of topic accuracy.
+  const tallied = paper.test.kind !== 'LIVE';
+  const marks = markPaper(paper.questions, choicesOf(sheet), tallied ? taker.tallies : {});
   row.score = marks.score;
   row.correct = marks.correct;
   row.wrong = marks.wrong;
   row.skipped = marks.skipped;
-  if (row.number === 1) countAttempt(figures, sheet, marks);
-  const live = paper.test.kind === 'LIVE';
-  if (!live) desk.tallies.add(row.userId, marks.topics);
-  // A test with a running attempt cannot have been published.
-  return { overall: figures.overall, pending: live };
+  const { testId } = row;
+  // A retake adds nothing to the figures, but its key version is checked with them.
+  const addition = writes.additions.get(testId) ?? {
+    testId,
+    keyVersion: paper.keyVersion,
+    figures: blankFigures(paper.test),
+  };
+  writes.additions.set(testId, addition);
+  if (row.number === 1) countAttempt(addition.figures, sheet, marks);
+  if (tallied) writes.takers.set(row.userId, taker);
 }
 
-function apply(desk: Desk, change: Change): Outcome {
-  const before = desk.running.get(change.attemptId);
-  const paper = before && desk.papers.get(before.testId);
-  if (!before || !paper || before.userId !== change.userId || isScored(before)) return null;
+function apply(change: Change, attempt: RunningAttempt, paper: Paper, writes: Writes): Outcome {
+  const before = attempt.row;
+  if (before.userId !== change.userId || isScored(before)) return null;
   if (acceptsSheets(before.deadline, change.arrivedAt) === (change.intent === 'expire')) return null;
 
   let sheet = unpackSheet(before.sheet, paper.questions.length);
@@ -80,27 +60,59 @@ function apply(desk: Desk, change: Change): Outcome {
     throw error;
   }
   const submittedAt = change.intent === 'submit' ? change.arrivedAt : null;
-  const held: HeldAttempt = { row: { ...before, submittedAt, sheet: packSheet(sheet) }, sheet, paper };
-  if (change.intent !== 'save') held.scores = score(desk, held);
-  desk.running.set(before.id, held.row);
-  desk.changed.set(before.id, held.row);
+  const held: HeldAttempt = {
+    row: { ...before, submittedAt, sheet: packSheet(sheet) },
+    sheet,
+    paper,
+    scores: undefined,
+  };
+  if (change.intent !== 'save') score(held, attempt.taker, writes);
+  attempt.row = held.row;
+  writes.attempts.set(before.id, attempt);
   return held;
 }
 
-async function commitChanges(core: Core, changes: Change[]): Promise<Outcome[]> {
-  const { outcomes, rows } = await core.transaction(async (tx) => {
-    const desk = await openDesk(core, tx, changes);
-    const outcomes = changes.map((change) => apply(desk, change));
-    const rows = [...desk.changed.values()];
-    await writeAttempts(tx, rows);
-    await writeFigures(tx, [...desk.figures.values()]);
-    await desk.tallies.write(tx);
-    return { outcomes, rows };
+/** Null when another writer got in between, or a key has changed. */
+async function tryToCommit(core: Core, changes: Change[], paperOf: (testId: string) => Promise<Paper>) {
+  const attemptIds = changes.map(({ attemptId }) => attemptId);
+  const running = await readRunning(
+    core.db,
+    attemptIds,
+    changes.some(({ intent }) => intent !== 'save'),
+  );
+  const byTest = new Map<string, Paper>();
+  for (const { row } of running.values())
+    if (!byTest.has(row.testId)) byTest.set(row.testId, await paperOf(row.testId));
+
+  const writes: Writes = { attempts: new Map(), takers: new Map(), additions: new Map() };
+  const outcomes = changes.map((change) => {
+    const attempt = running.get(change.attemptId);
+    return attempt ? apply(change, attempt, byTest.get(attempt.row.testId) as Paper, writes) : null;
   });
-  for (const { id, testId, userId } of rows.filter(isScored)) {
+  if (writes.attempts.size === 0) return outcomes;
+  const histograms = await writeAll(core.db, writes);
+  if (!histograms) return null;
+
+  for (const held of outcomes) {
+    if (!held || held instanceof Refusal || held.row.score === null) continue;
+    const { id, testId, userId } = held.row;
+    const overall = histograms.get(testId);
+    // A test with a running attempt cannot have been published.
+    held.scores = overall && { overall, pending: held.paper.test.kind === 'LIVE' };
     core.signals.send({ type: 'attempt.scored', attemptId: id, testId }, userId);
   }
   return outcomes;
+}
+
+async function commitChanges(core: Core, changes: Change[]): Promise<Outcome[]> {
+  const cache = papers(core);
+  for (let tries = 1; tries <= MOST_TRIES; tries++) {
+    const outcomes = await tryToCommit(core, changes, (id) =>
+      tries === 1 ? cache.get(id) : cache.reload(id),
+    );
+    if (outcomes) return outcomes;
+  }
+  throw new Refusal('unavailable', 'The server is busy. Try again in a moment.');
 }
 
 /** The only way that a running attempt changes. It answers after the commit, which concurrent changes share. */

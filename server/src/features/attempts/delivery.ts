@@ -3,7 +3,7 @@ import { paper as paperSchema } from '@mba/domain/api/attempts';
 import { RawReply } from '../../core/feature';
 import type { Paper } from '../tests/paper';
 import { outlineOf } from '../tests/test-rows';
-import { attemptView, type HeldAttempt } from './views';
+import { attemptJson, type HeldAttempt } from './views';
 
 const GZIP_HEADER = Buffer.from([0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 0xff]);
 const PLAIN = { 'content-type': 'application/json; charset=utf-8', vary: 'accept-encoding' };
@@ -27,7 +27,7 @@ const openings = new WeakMap<Paper, ReturnType<typeof openingOf>>();
 export function deliver(held: HeldAttempt, now: number, acceptsGzip: boolean): RawReply {
   const opening = openings.get(held.paper) ?? openingOf(held.paper);
   openings.set(held.paper, opening);
-  const own = Buffer.from(JSON.stringify(attemptView(held, now)).slice(1));
+  const own = Buffer.from(attemptJson(held, now).slice(1));
   if (!acceptsGzip) return new RawReply(Buffer.concat([opening.plain, own]), PLAIN);
 
   const blockHeader = Buffer.from([1, own.length, own.length >> 8, ~own.length, ~own.length >> 8]);

@@ -8,15 +8,19 @@ const ANSWERED = 0b0100;
 const MARKED = 0b1000;
 const CHOICE = 0b0011;
 
+const viewOf = ({ buffer, byteOffset, byteLength }: Buffer) => new DataView(buffer, byteOffset, byteLength);
+
 export function packSheet({ entries, markedAt }: Sheet): string {
   const bytes = Buffer.allocUnsafe(HEAD + ENTRY * entries.length);
-  bytes.writeInt32LE(markedAt);
-  entries.forEach(({ choice, changedAt, timeMs, marked }, position) => {
-    const at = HEAD + ENTRY * position;
-    bytes[at] = (choice === null ? 0 : ANSWERED | choice) | (marked ? MARKED : 0);
-    bytes.writeInt32LE(changedAt, at + 1);
-    bytes.writeInt32LE(timeMs, at + 5);
-  });
+  const view = viewOf(bytes);
+  view.setInt32(0, markedAt, true);
+  let at = HEAD;
+  for (const { choice, changedAt, timeMs, marked } of entries) {
+    view.setUint8(at, (choice === null ? 0 : ANSWERED | choice) | (marked ? MARKED : 0));
+    view.setInt32(at + 1, changedAt, true);
+    view.setInt32(at + 5, timeMs, true);
+    at += ENTRY;
+  }
   return bytes.toString('base64');
 }
 
@@ -24,15 +28,16 @@ export function packSheet({ entries, markedAt }: Sheet): string {
 export function unpackSheet(packed: string, questions: number): Sheet {
   const sheet = blankSheet(questions);
   if (packed === '') return sheet;
-  const bytes = Buffer.from(packed, 'base64');
-  sheet.markedAt = bytes.readInt32LE();
-  sheet.entries.forEach((entry, position) => {
-    const at = HEAD + ENTRY * position;
-    const flags = bytes.readUInt8(at);
+  const view = viewOf(Buffer.from(packed, 'base64'));
+  sheet.markedAt = view.getInt32(0, true);
+  let at = HEAD;
+  for (const entry of sheet.entries) {
+    const flags = view.getUint8(at);
     entry.choice = flags & ANSWERED ? flags & CHOICE : null;
     entry.marked = (flags & MARKED) !== 0;
-    entry.changedAt = bytes.readInt32LE(at + 1);
-    entry.timeMs = bytes.readInt32LE(at + 5);
-  });
+    entry.changedAt = view.getInt32(at + 1, true);
+    entry.timeMs = view.getInt32(at + 5, true);
+    at += ENTRY;
+  }
   return sheet;
 }

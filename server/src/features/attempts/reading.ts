@@ -5,6 +5,7 @@ import { and, asc, eq, gte, isNull } from 'drizzle-orm';
 import type { Core } from '../../core/core';
 import { found } from '../../core/refusal';
 import { attempts, testFigures, tests } from '../../db/schema/tests';
+import { flatFigures, unflatten } from '../tests/figures';
 import { papers } from '../tests/paper';
 import { isPending } from '../tests/test-rows';
 import { isScored } from './attempt-rows';
@@ -21,9 +22,9 @@ export async function readAttempt(
   userId: string,
   attemptId: string,
 ): Promise<HeldAttempt & { figures: Figures }> {
-  const { keyVersion, figures } = testFigures;
+  const { keyVersion } = testFigures;
   const [joined] = await core.db
-    .select({ row: attempts, keyVersion, figures, kind: tests.kind, published: tests.published })
+    .select({ row: attempts, keyVersion, flat: flatFigures, kind: tests.kind, published: tests.published })
     .from(attempts)
     .innerJoin(tests, eq(tests.id, attempts.testId))
     .innerJoin(testFigures, eq(testFigures.testId, attempts.testId))
@@ -39,8 +40,9 @@ export async function readAttempt(
     await papers(core).reload(row.testId);
     return readAttempt(core, userId, attemptId);
   }
-  const scores = isScored(row) ? { overall: test.figures.overall, pending: isPending(test) } : undefined;
-  return { row, paper, scores, figures: test.figures, sheet: unpackSheet(row.sheet, paper.questions.length) };
+  const figures = unflatten(test.flat, paper.test);
+  const scores = isScored(row) ? { overall: figures.overall, pending: isPending(test) } : undefined;
+  return { row, paper, scores, figures, sheet: unpackSheet(row.sheet, paper.questions.length) };
 }
 
 export async function runningAttempts(core: Core, userId: string) {

@@ -5,9 +5,9 @@ import { deliver } from './delivery';
 import { readAttempt, runningAttempts } from './reading';
 import { takeSheet } from './sheets';
 import { startOrResume } from './starting';
-import { attemptView, type HeldAttempt } from './views';
+import { attemptJson, type HeldAttempt } from './views';
 
-const show = (core: Core, held: HeldAttempt) => new RawReply(JSON.stringify(attemptView(held, core.now())));
+const show = (core: Core, held: HeldAttempt) => new RawReply(attemptJson(held, core.now()));
 
 export const attempts: Feature = {
   routes: [

@@ -3,7 +3,7 @@ import type { AttemptSummary } from '@mba/domain/api/tests';
 import { SECOND, toIso } from '@mba/domain/india-time';
 import { accuracyOf } from '@mba/domain/marking';
 import { type Histogram, standingOf, takersOf } from '@mba/domain/percentile';
-import { answersOf, type Sheet, stampsOf } from '@mba/domain/sheet';
+import { NEVER, type Sheet, stampsOf } from '@mba/domain/sheet';
 import type { Paper } from '../tests/paper';
 import { type AttemptRow, isScored, type Scored } from './attempt-rows';
 
@@ -59,29 +59,44 @@ export function secondsBySection({ sheet, paper }: HeldAttempt): Attempt['timeSp
   paper.questions.forEach(({ sectionIndex }, position) => {
     totals[sectionIndex] = (totals[sectionIndex] ?? 0) + (sheet.entries[position]?.timeMs ?? 0);
   });
-  return Object.fromEntries(
-    paper.test.sections.map(({ section }, index) => [section, Math.round((totals[index] ?? 0) / SECOND)]),
+  const seconds: Attempt['timeSpentSec'] = {};
+  paper.test.sections.forEach(
+    ({ section }, index) => (seconds[section] = Math.round((totals[index] ?? 0) / SECOND)),
   );
+  return seconds;
 }
 
-export function attemptView(held: HeldAttempt, now: number): Attempt {
+/** `answersOf` as JSON text. Building the object first and then serialising it would cost five times as much. */
+function answersJson({ entries }: Sheet, questionIds: string[]): string {
+  let answers = '';
+  let marked = '';
+  entries.forEach((entry, position) => {
+    // An id is letters, digits, - and _, so it needs no escaping.
+    if (entry.changedAt !== NEVER) answers += `${answers && ','}"${questionIds[position]}":${entry.choice}`;
+    if (entry.marked) marked += `${marked && ','}"${questionIds[position]}"`;
+  });
+  return `"answers":{${answers}},"marked":[${marked}]`;
+}
+
+/** The API's attempt, as JSON text. */
+export function attemptJson(held: HeldAttempt, now: number): string {
   const { row, sheet, paper, scores } = held;
-  const { answers, marked } = answersOf(sheet, paper.layout);
-  return {
+  const scored = scores && isScored(row);
+  const outline = {
     id: row.id,
     testId: row.testId,
-    state: isScored(row) ? 'SCORED' : 'IN_PROGRESS',
+    state: scored ? 'SCORED' : 'IN_PROGRESS',
     number: row.number,
     retake: row.number > 1,
     startedAt: toIso(row.startedAt),
     deadline: toIso(row.deadline),
     submittedAt: row.submittedAt === null ? null : toIso(row.submittedAt),
     serverTime: toIso(now),
-    answers,
-    marked,
     timeSpentSec: secondsBySection(held),
-    ...(scores && isScored(row)
-      ? resultOf(row, scores.overall, scores.pending)
-      : { ...NO_RESULT, ...stampsOf(sheet, paper.layout) }),
-  };
+  } satisfies Partial<Attempt>;
+  const rest: Omit<Attempt, keyof typeof outline | 'answers' | 'marked'> = scored
+    ? resultOf(row, scores.overall, scores.pending)
+    : { ...NO_RESULT, ...stampsOf(sheet, paper.layout) };
+  const answers = answersJson(sheet, paper.layout.questionIds);
+  return `${JSON.stringify(outline).slice(0, -1)},${answers},${JSON.stringify(rest).slice(1)}`;
 }

@@ -9,7 +9,7 @@ import { removeFromWall } from '../wall/departure';
 
 export async function deleteAccount(core: Core, userId: string): Promise<void> {
   const { wallEvents, appleGrants } = await core.transaction(async (tx) => {
-    await withdrawFromFigures(core, tx, userId);
+    await withdrawFromFigures(tx, userId);
     const wallEvents = await removeFromWall(tx, userId);
     const appleGrants = await appleGrantsOf(tx, userId);
     // Every row that the user owns goes with this one. The two tables below name them without a reference.

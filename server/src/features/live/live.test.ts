@@ -139,7 +139,7 @@ it('drops a deleted account from running figures, but not from published ones', 
   const [best, middle, last] = [await server.signIn(), await server.signIn(), await server.signIn()];
   const remove = (user) =>
     server.core.transaction(async (tx) => {
-      await withdrawFromFigures(server.core, tx, user.id);
+      await withdrawFromFigures(tx, user.id);
       await tx.delete(users).where(eq(users.id, user.id));
     });
   await moveTo('2027-03-01T20:00');

@@ -1,14 +1,14 @@
 import { setImmediate as breathe } from 'node:timers/promises';
-import { countAttempt, emptyFigures } from '@mba/domain/figures';
+import { countAttempt } from '@mba/domain/figures';
 import { type Key, markPaper } from '@mba/domain/marking';
 import { choicesOf } from '@mba/domain/sheet';
 import { sql } from 'drizzle-orm';
-import { type Db, rowsOf } from '../../db/database';
+import { asJson, type Db, rowsOf } from '../../db/database';
 import { corrections } from '../../db/schema/tests';
 import { TallyChanges } from '../account/topic-tallies';
-import { ATTEMPT_COLUMNS, type AttemptRow, type Scored, writeAttempts } from '../attempts/attempt-rows';
+import { ATTEMPT_COLUMNS, type AttemptRow, type Scored } from '../attempts/attempt-rows';
 import { unpackSheet } from '../attempts/packed-sheet';
-import { writeFigures } from '../tests/figures';
+import { blankFigures, writeFigures } from '../tests/figures';
 import type { Paper } from '../tests/paper';
 
 export interface KeyChange {
@@ -33,6 +33,13 @@ async function* scoredAttempts(tx: Db, testId: string): AsyncGenerator<(AttemptR
   await tx.execute(sql`close scored`);
 }
 
+const writeScores = (tx: Db, rows: (Scored & { id: string })[]) =>
+  tx.execute(
+    sql`update attempts set (score, correct, wrong, skipped) = (new.score, new.correct, new.wrong, new.skipped)
+        from json_to_recordset(${asJson(rows)}) as new(id uuid, score smallint, correct smallint, wrong smallint, skipped smallint)
+        where attempts.id = new.id`,
+  );
+
 /** Marks every surviving attempt again and rebuilds the figures from them. `paper` still has the old key. */
 export async function rescoreTest(tx: Db, paper: Paper, change: KeyChange) {
   const { test } = paper;
@@ -41,12 +48,12 @@ export async function rescoreTest(tx: Db, paper: Paper, change: KeyChange) {
   const rekeyed = paper.questions.map((question, index) =>
     index === position ? { ...question, key: newIndex } : question,
   );
-  const figures = emptyFigures(test.sections.map(({ count }) => count));
+  const figures = blankFigures(test);
   const effect = { id: test.id, title: test.title, attempts: 0, gained: 0, lost: 0 };
 
   for await (const rows of scoredAttempts(tx, test.id)) {
     const tallies = new TallyChanges();
-    const changed: AttemptRow[] = [];
+    const changed: (Scored & { id: string })[] = [];
     const moved: (typeof corrections.$inferInsert)[] = [];
     for (const row of rows) {
       const sheet = unpackSheet(row.sheet, rekeyed.length);
@@ -56,7 +63,7 @@ export async function rescoreTest(tx: Db, paper: Paper, change: KeyChange) {
       if (row.number === 1) countAttempt(figures, sheet, marks);
       effect.attempts += 1;
       if (score !== row.score || skipped !== row.skipped)
-        changed.push({ ...row, score, correct, wrong, skipped });
+        changed.push({ id: row.id, score, correct, wrong, skipped });
       if (score === row.score) continue;
       effect[score > row.score ? 'gained' : 'lost'] += 1;
       const scores = { oldScore: row.score, newScore: score };
@@ -74,7 +81,7 @@ export async function rescoreTest(tx: Db, paper: Paper, change: KeyChange) {
       tallies.add(row.userId, markPaper(paper.questions, choices).topics, -1);
     }
     if (change.dryRun) continue;
-    await writeAttempts(tx, changed);
+    await writeScores(tx, changed);
     await tallies.write(tx);
     if (moved.length > 0) await tx.insert(corrections).values(moved);
   }

@@ -1,3 +1,4 @@
+import type { Attempt } from '@mba/domain/api/attempts';
 import type { Analysis } from '@mba/domain/api/results';
 import type { Figures } from '@mba/domain/figures';
 import { toIso } from '@mba/domain/india-time';
@@ -11,7 +12,7 @@ import { Refusal } from '../../core/refusal';
 import type { Viewer } from '../../core/sessions';
 import { corrections } from '../../db/schema/tests';
 import { readAttempt } from '../attempts/reading';
-import { attemptView, type HeldAttempt, secondsBySection } from '../attempts/views';
+import { attemptJson, type HeldAttempt, secondsBySection } from '../attempts/views';
 import { testFor } from '../tests/listing';
 
 const CUT_OFFS = [50, 90, 99];
@@ -64,7 +65,7 @@ export async function resultOf(core: Core, viewer: Viewer, attemptId: string) {
   if (!held.scores)
     throw new Refusal('conflict', 'This attempt is still running. Submit it to see the result.');
   return {
-    attempt: attemptView(held, core.now()),
+    attempt: JSON.parse(attemptJson(held, core.now())) as Attempt,
     test: await testFor(core, viewer, held.row.testId),
     analysis: held.scores.pending
       ? null

@@ -1,11 +1,11 @@
 import { poolFor, type Section } from '@mba/domain/exams';
-import { emptyFigures } from '@mba/domain/figures';
 import { and, asc, eq, isNotNull, isNull } from 'drizzle-orm';
 import { Refusal } from '../../core/refusal';
 import { type Db, isAnyOf } from '../../db/database';
 import { questions } from '../../db/schema/bank';
 import { testFigures, tests } from '../../db/schema/tests';
 import { type QuestionRow, questionsById, setIdsOf } from '../bank/question-rows';
+import { blankFigures, flatten } from './figures';
 import type { TestRow } from './test-rows';
 
 export type NewTest = Omit<typeof tests.$inferInsert, 'sections'>;
@@ -75,9 +75,7 @@ export async function insertTest(tx: Db, test: NewTest): Promise<void> {
     throw new Refusal('conflict', 'Another test has just taken one of these questions.');
   }
   await tx.insert(tests).values({ ...test, sections });
-  await tx
-    .insert(testFigures)
-    .values({ testId: test.id, figures: emptyFigures(sections.map(({ count }) => count)) });
+  await tx.insert(testFigures).values({ testId: test.id, ...flatten(blankFigures({ sections })) });
 }
 
 /** Removes tests that nobody has started, and puts their questions back in the reserve. */

@@ -46,15 +46,6 @@ export const papers = perServer(
   (core) => new SharedCache(core, 'papers', 500, (id) => readPaper(core.db, id)),
 );
 
-/** Inside a transaction: the cached paper if it has the given key version (or any, with none given), else a fresh one. */
-export async function paperWithin(core: Core, tx: Db, testId: string, keyVersion?: number): Promise<Paper> {
-  const cached = papers(core).peek(testId);
-  if (cached && (keyVersion ?? cached.keyVersion) === cached.keyVersion) return cached;
-  // Not awaited: on the embedded engine this load runs only once the transaction has ended.
-  (cached ? papers(core).reload(testId) : papers(core).get(testId)).catch(() => {});
-  return readPaper(tx, testId);
-}
-
 /** Tells every process and every phone that a test has changed. */
 export async function announceTests(core: Core, testIds: string[]): Promise<void> {
   for (const testId of testIds) {
