@@ -52,7 +52,7 @@ export function mountQuestionPage(
   /** Painted before the host hears of it, so that a tap never waits for the bridge. */
   function choose(index: number) {
     if (!current) return;
-    show({ ...current, chosenIndex: index });
+    show({ ...current, chosenIndex: index, reveal: current.revealOnChoice });
     onEvent({ type: 'choose', questionId: current.question.id, index });
   }
 
@@ -69,7 +69,7 @@ export function mountQuestionPage(
     if (turned) zoom.close();
     passage.show(view.question.set ?? undefined, turned);
     question.show(view, previous);
-    typesetter.prepare(view.upcoming ?? []);
+    typesetter.prepare(view.upcoming ?? [], view.revealOnChoice?.explanation);
   }
 
   // Deferred, so that the listener can already use the page that this returns.

@@ -26,12 +26,13 @@ export function createTypesetter() {
       create('div', { class: 'prose' }, typeset(text, option).cloneNode(true)),
 
     /** One text at a time, so that a tap never waits behind a whole question. */
-    prepare(questions: readonly PageQuestion[]) {
+    prepare(questions: readonly PageQuestion[], explanation?: string) {
       const queue = questions.flatMap(({ set, stem, options }) => [
         () => typeset(set?.passage ?? '', false),
         () => typeset(stem, false),
         ...options.map((text) => () => typeset(text, true)),
       ]);
+      if (explanation) queue.unshift(() => typeset(explanation, false));
       const work = () => {
         queue.shift()?.();
         if (queue.length > 0) timer = setTimeout(work);

@@ -37,6 +37,8 @@ export interface QuestionPageView {
   /** Options cannot be chosen. A reveal implies this. */
   disabled?: boolean;
   reveal?: PageReveal | null;
+  /** Shown with a choice at once, without waiting for the host to send it as `reveal`. */
+  revealOnChoice?: PageReveal;
   theme: Scheme;
   /** 1 is 16-point text. */
   textScale: number;
