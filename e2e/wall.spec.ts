@@ -1,0 +1,100 @@
+import { createPost, reportPost } from '@mba/domain/api/wall';
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+import { expect, expectAccessible, test } from './support';
+
+const WITHIN_5_S = { timeout: 5000 };
+const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
+const card = (page: Page, text: string) => page.getByRole('article').filter({ hasText: text, visible: true });
+
+test('Acceptance check 9: Wall post', async ({ page, otherPage, openApp }) => {
+  await openApp('wall');
+  await openApp('wall', { on: otherPage });
+  await expect(otherPage.getByText('No posts yet')).toBeVisible();
+  await expect(otherPage.getByRole('button', { name: /Daily four/ })).toBeVisible();
+
+  await press(page, 'Write a post');
+  await page.getByLabel('Your post').fill('Is 91 a prime?');
+  await press(page, 'Post');
+  await expect(card(otherPage, 'Is 91 a prime?')).toBeInViewport(WITHIN_5_S);
+
+  await press(page, /Options for/);
+  await press(page, 'Edit post');
+  await page.getByLabel('Your post').fill('Is 97 a prime?');
+  await press(page, 'Save');
+  await expect(card(otherPage, 'Is 97 a prime?')).toBeInViewport(WITHIN_5_S);
+
+  await press(page, /Options for/);
+  await press(page, 'Delete post');
+  await press(page, 'Delete');
+  await expect(otherPage.getByText('No posts yet')).toBeVisible(WITHIN_5_S);
+});
+
+test('a draft with an image survives a reload, and its thread is answered live', async ({
+  page,
+  otherPage,
+  openApp,
+  server,
+}) => {
+  await openApp('compose');
+  await page.getByLabel('Your post').fill('Why is <b>x</b> 30°?');
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Attach an image');
+  const figure = sharp({ create: { width: 400, height: 300, channels: 3, background: 'teal' } });
+  await (
+    await chooser
+  ).setFiles({ name: 'a.png', mimeType: 'image/png', buffer: await figure.png().toBuffer() });
+  await expect(page.getByAltText('Attached image')).toBeVisible();
+  await page.reload();
+  await page.getByRole('checkbox', { name: 'Quant' }).click();
+  await expectAccessible(page);
+  await press(page, 'Post');
+  await page.getByRole('tab', { name: 'Wall' }).click();
+  await expect(card(page, 'Why is <b>x</b> 30°?').getByAltText('Attached image')).toBeVisible();
+  await press(page, 'Reply');
+
+  const expert = await openApp('wall', { on: otherPage });
+  await server.changeUser(expert.id, { role: 'expert' });
+  await press(otherPage, 'Upvote, 0 so far');
+  await press(otherPage, 'Reply');
+  await otherPage.getByLabel('Your reply').fill('Alternate angles are equal.');
+  await press(otherPage, 'Send reply');
+  await expect(otherPage.getByLabel('Your reply')).toHaveValue('');
+
+  await expect(card(page, 'Alternate angles')).toContainText('Expert');
+  await expect(page.getByRole('button', { name: 'Upvote, 1 so far' })).toBeVisible();
+  await press(page, 'Accept answer');
+  await expect(card(otherPage, 'Alternate angles')).toContainText('Accepted answer');
+  await expectAccessible(page);
+});
+
+test('the third report hides a post until an admin restores it', async ({
+  page,
+  otherPage,
+  openApp,
+  server,
+}) => {
+  const author = await server.signIn('author@example.com');
+  const params = await author.call(createPost, { body: { text: 'Buy my notes' } });
+  for (const reporter of [await server.signIn(), await server.signIn()])
+    await reporter.call(reportPost, { params });
+  await openApp('wall');
+  await press(page, /Options for/);
+  await press(page, 'Report post');
+  await press(page, 'Report');
+  await expect(page.getByText('No posts yet')).toBeVisible();
+
+  const { token, user } = await server.signInAdmin();
+  const session = JSON.stringify({ state: { token, email: user.email }, version: 0 });
+  await otherPage.addInitScript((saved) => localStorage.setItem('mba-prep-admin', saved), session);
+  await otherPage.goto('/admin/reports');
+  await press(otherPage, 'Restore');
+  await expect(card(page, 'Buy my notes')).toBeVisible();
+
+  await otherPage.goto('/admin/experts');
+  await otherPage.getByLabel('E-mail address').fill('author@example.com');
+  await press(otherPage, 'Grant the role');
+  await press(otherPage, 'Withdraw from author@example.com');
+  await press(otherPage, 'Withdraw the role');
+  await expect(otherPage.getByText('No experts yet')).toBeVisible();
+});
