@@ -14,15 +14,25 @@ import { useFeed, useFeedReload, useOlderPosts } from '@/src/services/wall-readi
 import { OptionsSheet } from './OptionsSheet';
 import { PostCard } from './PostCard';
 
-// A reader at the top sees new posts arrive; one further down keeps their place.
-const KEEP_PLACE = { autoscrollToTopThreshold: 120 };
+// The list holds its first visible row in place. Were this a header, each new post would scroll it away.
+const PINNED = 'pinned' as const;
+
+function Pinned() {
+  const navigation = useAppNavigation();
+  return (
+    <View className="gap-3 pb-1">
+      <DailyFourCard />
+      <Button label="Write a post" icon={PenLine} size="sm" onPress={() => navigation.navigate('Compose')} />
+    </View>
+  );
+}
 
 export function WallScreen() {
-  const navigation = useAppNavigation();
   const feed = useFeed(useIsFocused());
   const older = useOlderPosts();
   const reload = useFeedReload();
   const [subject, setSubject] = useState<Post>();
+  const posts = feed.data?.items.filter(({ kind }) => kind === 'USER') ?? [];
   const next = feed.data?.next;
   const loadOlder = () => {
     if (next && !older.isPending) older.mutate(next);
@@ -31,42 +41,30 @@ export function WallScreen() {
   return (
     <Screen scroll={false}>
       <FlashList
-        data={feed.data?.items.filter(({ kind }) => kind === 'USER')}
-        keyExtractor={({ id }) => id}
+        data={[PINNED, ...posts]}
+        keyExtractor={(item) => (item === PINNED ? item : item.id)}
+        getItemType={(item) => (item === PINNED ? item : item.kind)}
         renderItem={({ item }) => (
           <View className="pb-3">
-            <PostCard post={item} onOptions={setSubject} />
+            {item === PINNED ? <Pinned /> : <PostCard post={item} onOptions={setSubject} />}
           </View>
         )}
         contentContainerStyle={useListPadding()}
-        maintainVisibleContentPosition={KEEP_PLACE}
         refreshing={reload.isPending}
         onRefresh={() => reload.mutate(undefined, { onError: (error) => toast.error(errorMessage(error)) })}
         onEndReached={loadOlder}
-        ListHeaderComponent={
-          <View className="gap-3 pb-4">
-            <DailyFourCard />
-            <Button
-              label="Write a post"
-              icon={PenLine}
-              size="sm"
-              onPress={() => navigation.navigate('Compose')}
-            />
-          </View>
-        }
-        ListEmptyComponent={
-          <QueryState query={feed}>
-            {() => (
-              <EmptyState
-                icon={MessagesSquare}
-                title="No posts yet"
-                hint="Ask a doubt, and experts and other aspirants can answer."
-              />
-            )}
-          </QueryState>
-        }
         ListFooterComponent={
-          next && older.isError ? (
+          posts.length === 0 ? (
+            <QueryState query={feed}>
+              {() => (
+                <EmptyState
+                  icon={MessagesSquare}
+                  title="No posts yet"
+                  hint="Ask a doubt, and experts and other aspirants can answer."
+                />
+              )}
+            </QueryState>
+          ) : next && older.isError ? (
             <ErrorCard
               title="Older posts did not load"
               message={errorMessage(older.error)}
