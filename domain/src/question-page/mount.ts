@@ -52,7 +52,9 @@ export function mountQuestionPage(
   /** Painted before the host hears of it, so that a tap never waits for the bridge. */
   function choose(index: number) {
     if (!current) return;
-    show({ ...current, chosenIndex: index, reveal: current.revealOnChoice });
+    const chosen = { ...current, chosenIndex: index };
+    if (chosen.revealOnChoice) question.paintOptions({ ...chosen, reveal: chosen.revealOnChoice });
+    else show(chosen);
     onEvent({ type: 'choose', questionId: current.question.id, index });
   }
 

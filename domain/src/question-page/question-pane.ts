@@ -59,5 +59,5 @@ export function createQuestionPane(typesetter: Typesetter, onChoose: (index: num
     if (!turned && reveal && !previous?.reveal) bringVerdictIntoView();
   }
 
-  return { element, show };
+  return { element, show, paintOptions: (view: QuestionPageView) => options?.paint(view) };
 }

@@ -37,7 +37,7 @@ export interface QuestionPageView {
   /** Options cannot be chosen. A reveal implies this. */
   disabled?: boolean;
   reveal?: PageReveal | null;
-  /** Shown with a choice at once, without waiting for the host to send it as `reveal`. */
+  /** Marks the options right and wrong as soon as one is chosen. The rest shows when the host sends `reveal`. */
   revealOnChoice?: PageReveal;
   theme: Scheme;
   /** 1 is 16-point text. */

@@ -54,8 +54,7 @@ function Page({ sitting, question }: { sitting: SittingState; question: Practice
       upcoming={next && !next.locked ? [{ ...next, set: setOf(next) }] : []}
       chosenIndex={outcome?.chosenIndex ?? null}
       reveal={outcome && { correctIndex, explanation, facts: [`Your time ${spellSeconds(outcome.seconds)}`] }}
-      // The line for the time is held open, so that nothing moves when it is filled in.
-      revealOnChoice={outcome ? undefined : { correctIndex, explanation, facts: ['Your time'] }}
+      revealOnChoice={outcome ? undefined : { correctIndex, explanation }}
       onChoose={choose}
     />
   );
