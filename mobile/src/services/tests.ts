@@ -12,19 +12,18 @@ const LISTS_KEY = [...TESTS_KEY, 'list'];
 const LIVE_KEY = [...TESTS_KEY, 'live'];
 export const REFRESH_SPREAD_MS = 2000;
 
-export const refreshTests = () => queryClient.invalidateQueries({ queryKey: TESTS_KEY });
-
-refreshOn(TESTS_KEY, 'attempt.scored');
-
 let spreadTimer: ReturnType<typeof setTimeout> | undefined;
-// This event reaches every phone at once, so each waits a different moment before asking.
-onServerEvent(({ type }) => {
-  if (type !== 'test.updated') return;
+
+/** For what happens on every phone at once, such as a publication: each waits a different moment before asking. */
+export function refreshTestsSoon() {
   spreadTimer ??= setTimeout(() => {
     spreadTimer = undefined;
-    void refreshTests();
+    void queryClient.invalidateQueries({ queryKey: TESTS_KEY });
   }, Math.random() * REFRESH_SPREAD_MS);
-});
+}
+
+refreshOn(TESTS_KEY, 'attempt.scored');
+onServerEvent(({ type }) => type === 'test.updated' && refreshTestsSoon());
 
 const testPages = z.object({ pages: z.array(listTests.reply), pageParams: z.array(z.string()) });
 

@@ -55,9 +55,19 @@ export function BySection({ result: { attempt, test, analysis } }: { result: Res
                 </Text>
                 <View className="flex-row flex-wrap gap-2 rounded-panel bg-muted py-2">
                   {part.standing && (
-                    <Figure of={SECTION_NAMES[section]} label="Percentile" value={formatPercentile(part.standing.percentile)} className="text-base" />
+                    <Figure
+                      of={SECTION_NAMES[section]}
+                      label="Percentile"
+                      value={formatPercentile(part.standing.percentile)}
+                      className="text-base"
+                    />
                   )}
-                  <Figure of={SECTION_NAMES[section]} label="Accuracy" value={formatAccuracy(part.accuracy)} className="text-base" />
+                  <Figure
+                    of={SECTION_NAMES[section]}
+                    label="Accuracy"
+                    value={formatAccuracy(part.accuracy)}
+                    className="text-base"
+                  />
                   <Figure of={SECTION_NAMES[section]} label="Time" value={time} className="text-base" />
                 </View>
               </>

@@ -9,7 +9,12 @@ import { defineRecord } from '@/src/stores/records';
 import { useUser } from '@/src/stores/session';
 
 const REMEMBERED = 200;
-const celebrated = defineRecord({ name: 'celebrated', storage: 'precious', version: 1, schema: z.array(z.string()) });
+const celebrated = defineRecord({
+  name: 'celebrated',
+  storage: 'precious',
+  version: 1,
+  schema: z.array(z.string()),
+});
 
 async function isFirstTime(userId: string, attemptId: string) {
   const seen = (await celebrated.read(userId)) ?? [];

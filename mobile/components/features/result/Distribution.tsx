@@ -30,12 +30,17 @@ export function Distribution({ analysis: { distribution, maxScore }, score }: Di
   const spoken = bands
     .filter(({ takers }) => takers > 0)
     .map(({ from, to, takers }) => {
-      const range = from === to ? marksText(from) : `${marksText(from)} to ${marksText(Math.min(to, maxScore))}`;
+      const range =
+        from === to ? marksText(from) : `${marksText(from)} to ${marksText(Math.min(to, maxScore))}`;
       return `${range}: ${counted(takers, 'taker')}`;
     });
 
   return (
-    <View accessible role="img" aria-label={`Takers by score. You scored ${marksText(score)}. ${spoken.join('; ')}.`}>
+    <View
+      accessible
+      role="img"
+      aria-label={`Takers by score. You scored ${marksText(score)}. ${spoken.join('; ')}.`}
+    >
       <View className="h-7">
         <View className="absolute -ml-12 w-24 items-center" style={{ left: across(own + 0.5) }}>
           <View className="rounded-full bg-brand px-2 py-0.5">
@@ -46,7 +51,15 @@ export function Distribution({ analysis: { distribution, maxScore }, score }: Di
         </View>
       </View>
       <Svg width="100%" height={HEIGHT}>
-        <Line x1={across(own + 0.5)} x2={across(own + 0.5)} y1={0} y2={HEIGHT} stroke={colours.brand} strokeWidth={1.5} strokeDasharray={[3, 3]} />
+        <Line
+          x1={across(own + 0.5)}
+          x2={across(own + 0.5)}
+          y1={0}
+          y2={HEIGHT}
+          stroke={colours.brand}
+          strokeWidth={1.5}
+          strokeDasharray={[3, 3]}
+        />
         {bands.map(({ from, takers }, place) => (
           <Rect
             key={from}

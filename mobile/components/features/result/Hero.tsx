@@ -16,7 +16,14 @@ function ScoreRing({ score, maxScore }: { score: number; maxScore: number }) {
   const { onFill } = useColours();
   const size = RING.size * Math.min(Math.max(useWindowDimensions().fontScale, 1), 2);
   const centre = RING.size / 2;
-  const circle = { cx: centre, cy: centre, r: RADIUS, fill: 'none', stroke: onFill, strokeWidth: RING.stroke };
+  const circle = {
+    cx: centre,
+    cy: centre,
+    r: RADIUS,
+    fill: 'none',
+    stroke: onFill,
+    strokeWidth: RING.stroke,
+  };
   return (
     <View
       accessible
@@ -49,10 +56,18 @@ function ScoreRing({ score, maxScore }: { score: number; maxScore: number }) {
 function standingLines({ attempt, test, analysis }: Result) {
   if (analysis?.standing) {
     const { percentile, rank, takers } = analysis.standing;
-    return { label: 'Percentile', value: formatPercentile(percentile), note: `Rank ${rankText(rank, takers)}` };
+    return {
+      label: 'Percentile',
+      value: formatPercentile(percentile),
+      note: `Rank ${rankText(rank, takers)}`,
+    };
   }
   if (attempt.retake) return { label: 'Not ranked', value: 'Retake', note: 'Your first attempt counts' };
-  return { label: 'Percentile', value: 'Pending', note: `Ready by ${clockText(Date.parse(test.resultBy ?? test.closesAt))}` };
+  return {
+    label: 'Percentile',
+    value: 'Pending',
+    note: `Ready by ${clockText(Date.parse(test.resultBy ?? test.closesAt))}`,
+  };
 }
 
 export function Hero({ result }: { result: Result }) {

@@ -17,7 +17,15 @@ const VERDICTS = {
   voided: { label: 'Voided', icon: Ban, tone: 'warning' },
 } as const;
 
-function Tile({ question, current, onPress }: { question: ReviewedQuestion; current: boolean; onPress: () => void }) {
+function Tile({
+  question,
+  current,
+  onPress,
+}: {
+  question: ReviewedQuestion;
+  current: boolean;
+  onPress: () => void;
+}) {
   const { label, icon, tone } = VERDICTS[question.verdict];
   const time = spanText(question.timeMs);
   return (
@@ -25,7 +33,11 @@ function Tile({ question, current, onPress }: { question: ReviewedQuestion; curr
       aria-label={`Question ${question.number}, ${label}, ${time}`}
       aria-current={current}
       onPress={onPress}
-      className={cn('min-w-[72px] items-center rounded-panel border-2 px-1 py-1.5', TONES[tone].tint, current ? 'border-text' : 'border-transparent')}
+      className={cn(
+        'min-w-[72px] items-center rounded-panel border-2 px-1 py-1.5',
+        TONES[tone].tint,
+        current ? 'border-text' : 'border-transparent',
+      )}
     >
       <View className="flex-row items-center gap-1">
         <Text className={cn('font-extrabold', TONES[tone].text)}>{question.number}</Text>
@@ -62,7 +74,12 @@ export function JumpList({ questions, currentId, onPick, onClose }: JumpListProp
             {questions
               .filter((question) => question.section === section)
               .map((question) => (
-                <Tile key={question.id} question={question} current={question.id === currentId} onPress={() => onPick(question)} />
+                <Tile
+                  key={question.id}
+                  question={question}
+                  current={question.id === currentId}
+                  onPress={() => onPick(question)}
+                />
               ))}
           </View>
         </View>

@@ -50,11 +50,18 @@ interface LossesProps {
 
 export function Losses({ losses, onReview }: LossesProps) {
   const lines = linesOf(losses);
-  const hint = lines.length > 0 ? 'The costliest first. Tap one to see its questions.' : 'No wrong answers, and no easy question skipped.';
+  const hint =
+    lines.length > 0
+      ? 'The costliest first. Tap one to see its questions.'
+      : 'No wrong answers, and no easy question skipped.';
   return (
     <Panel title="Where your marks went" hint={hint}>
       {lines.map(({ icon, tone, filter, title, cost, advice, questions, percentileCost }) => (
-        <Touchable key={filter} onPress={() => onReview(filter, questions[0])} className="gap-2 border-t border-border pt-4">
+        <Touchable
+          key={filter}
+          onPress={() => onReview(filter, questions[0])}
+          className="gap-2 border-t border-border pt-4"
+        >
           <View className="flex-row items-center gap-3">
             <IconDisc icon={icon} tone={tone} size={36} />
             <Text variant="strong" className="flex-1">
@@ -65,7 +72,13 @@ export function Losses({ losses, onReview }: LossesProps) {
           <View className="flex-row flex-wrap gap-2">
             <Badge tone={tone} label={cost} />
             {percentileCost !== null && (
-              <Badge label={percentileCost > 0 ? `Cost ${formatPercentile(percentileCost)} percentile` : 'Cost no percentile'} />
+              <Badge
+                label={
+                  percentileCost > 0
+                    ? `Cost ${formatPercentile(percentileCost)} percentile`
+                    : 'Cost no percentile'
+                }
+              />
             )}
           </View>
           <Text variant="hint">{advice}</Text>

@@ -38,7 +38,9 @@ export function Notices({ result: { attempt, test, analysis } }: { result: Resul
       {attempt.submittedAt === null && (
         <Banner message="No submission arrived in time, so this attempt was scored from the answers saved before." />
       )}
-      {test.repeated && <Banner icon={Repeat} message="This paper was a repeat, so it earns no ranking points." />}
+      {test.repeated && (
+        <Banner icon={Repeat} message="This paper was a repeat, so it earns no ranking points." />
+      )}
     </>
   );
 }

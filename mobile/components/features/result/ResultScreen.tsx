@@ -37,13 +37,19 @@ function Report({ result }: { result: Result }) {
       <Hero result={result} />
       <Notices result={result} />
       <Totals result={result} />
-      {analysis && <Standing analysis={analysis} score={totalsOf(result).score} final={test.status === 'PUBLISHED'} />}
+      {analysis && (
+        <Standing analysis={analysis} score={totalsOf(result).score} final={test.status === 'PUBLISHED'} />
+      )}
       <BySection result={result} />
       {analysis && (
         <Losses
           losses={analysis.losses}
           onReview={(filter, number = 1) =>
-            navigation.navigate('Review', { attemptId: attempt.id, filter, questionId: test.questionIds[number - 1] })
+            navigation.navigate('Review', {
+              attemptId: attempt.id,
+              filter,
+              questionId: test.questionIds[number - 1],
+            })
           }
         />
       )}
@@ -52,7 +58,11 @@ function Report({ result }: { result: Result }) {
           <Text variant="label" role="heading" className="px-1">
             Your attempts
           </Text>
-          <AttemptRows attempts={test.attempts} currentId={attempt.id} onOpen={(attemptId) => navigation.setParams({ attemptId })} />
+          <AttemptRows
+            attempts={test.attempts}
+            currentId={attempt.id}
+            onOpen={(attemptId) => navigation.setParams({ attemptId })}
+          />
         </View>
       )}
       <NextSteps result={result} />
@@ -98,7 +108,9 @@ function ScoredResult({ attemptId }: Routes['Result']) {
           {(loaded) => <Report result={loaded} />}
         </QueryState>
       </Screen>
-      {result?.analysis && isGoodResult(totalsOf(result).score, result.analysis) && <Celebration attemptId={attemptId} />}
+      {result?.analysis && isGoodResult(totalsOf(result).score, result.analysis) && (
+        <Celebration attemptId={attemptId} />
+      )}
     </View>
   );
 }

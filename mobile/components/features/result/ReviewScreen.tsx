@@ -30,9 +30,15 @@ function Solutions({ review, ...opened }: { review: Review } & Omit<Routes['Revi
   const { items, sets, takers, title } = review;
 
   const shown = filtered(items, filter);
-  const place = Math.max(0, shown.findIndex(({ id }) => id === questionId));
+  const place = Math.max(
+    0,
+    shown.findIndex(({ id }) => id === questionId),
+  );
   const [previous, current, next] = [shown[place - 1], shown[place], shown[place + 1]];
-  const withSet = (question: ReviewedQuestion) => ({ ...question, set: sets.find(({ id }) => id === question.setId) });
+  const withSet = (question: ReviewedQuestion) => ({
+    ...question,
+    set: sets.find(({ id }) => id === question.setId),
+  });
 
   function changeFilter(chosen: ReviewFilter) {
     setFilter(chosen);
@@ -50,18 +56,29 @@ function Solutions({ review, ...opened }: { review: Review } & Omit<Routes['Revi
       wide
       scroll={false}
       header={
-        <ScreenHeader title="Solutions" subtitle={title} right={<IconButton icon={LayoutGrid} label="All questions" onPress={() => setJumping(true)} />} />
+        <ScreenHeader
+          title="Solutions"
+          subtitle={title}
+          right={<IconButton icon={LayoutGrid} label="All questions" onPress={() => setJumping(true)} />}
+        />
       }
       footer={
         current && (
           <View className="flex-row items-center gap-2">
-            <IconButton icon={ChevronLeft} label="Previous question" disabled={!previous} onPress={() => setQuestionId(previous?.id)} />
+            <IconButton
+              icon={ChevronLeft}
+              label="Previous question"
+              disabled={!previous}
+              onPress={() => setQuestionId(previous?.id)}
+            />
             <Button
               label="Ask on wall"
               variant="secondary"
               size="sm"
               className="flex-1"
-              onPress={() => navigation.navigate('Compose', { questionId: current.id, sectionTag: current.section })}
+              onPress={() =>
+                navigation.navigate('Compose', { questionId: current.id, sectionTag: current.section })
+              }
             />
             <Button
               label={next ? 'Next' : 'Done'}
@@ -76,7 +93,10 @@ function Solutions({ review, ...opened }: { review: Review } & Omit<Routes['Revi
       <View className="px-5 py-1">
         <Segmented
           label="Questions to show"
-          options={REVIEW_FILTERS.map(({ value, label }) => ({ value, label: value === 'all' ? label : `${label} ${filtered(items, value).length}` }))}
+          options={REVIEW_FILTERS.map(({ value, label }) => ({
+            value,
+            label: value === 'all' ? label : `${label} ${filtered(items, value).length}`,
+          }))}
           value={filter}
           onChange={changeFilter}
         />
@@ -90,9 +110,20 @@ function Solutions({ review, ...opened }: { review: Review } & Omit<Routes['Revi
           upcoming={[next, previous].flatMap((near) => (near ? [withSet(near)] : []))}
         />
       ) : (
-        <EmptyState icon={CircleCheck} title={WHEN_EMPTY[filter]} action={{ label: 'Show all questions', onPress: () => changeFilter('all') }} />
+        <EmptyState
+          icon={CircleCheck}
+          title={WHEN_EMPTY[filter]}
+          action={{ label: 'Show all questions', onPress: () => changeFilter('all') }}
+        />
       )}
-      {jumping && <JumpList questions={items} currentId={current?.id} onPick={jumpTo} onClose={() => setJumping(false)} />}
+      {jumping && (
+        <JumpList
+          questions={items}
+          currentId={current?.id}
+          onPick={jumpTo}
+          onClose={() => setJumping(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -10,7 +10,9 @@ export function SplitBar({ correct, wrong, skipped }: Counts) {
   ] as const;
   return (
     <View aria-hidden className="h-2.5 flex-row gap-0.5 overflow-hidden rounded-full">
-      {parts.map(([fill, count]) => count > 0 && <View key={fill} className={fill} style={{ flex: count }} />)}
+      {parts.map(
+        ([fill, count]) => count > 0 && <View key={fill} className={fill} style={{ flex: count }} />,
+      )}
     </View>
   );
 }

@@ -38,7 +38,10 @@ export function Standing({ analysis, score, final }: StandingProps) {
   const takers = distribution.reduce((sum, band) => sum + band.takers, 0);
   const hint = final ? 'These figures are final.' : 'These figures move as more people take the test.';
   return (
-    <Panel title="Where you stand" hint={standing ? hint : 'This retake, against everybody’s first attempts.'}>
+    <Panel
+      title="Where you stand"
+      hint={standing ? hint : 'This retake, against everybody’s first attempts.'}
+    >
       <Distribution analysis={analysis} score={score} />
       {standing && <Working {...standing} />}
       {takers < SMALL_GROUP && (

@@ -13,4 +13,6 @@ export const asFilter = (text?: string): ReviewFilter =>
   REVIEW_FILTERS.find(({ value }) => value === text)?.value ?? 'all';
 
 export const filtered = (questions: ReviewedQuestion[], filter: ReviewFilter) =>
-  questions.filter(({ verdict, marked }) => filter === 'all' || (filter === 'marked' ? marked : verdict === filter));
+  questions.filter(
+    ({ verdict, marked }) => filter === 'all' || (filter === 'marked' ? marked : verdict === filter),
+  );

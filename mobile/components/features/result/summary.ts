@@ -12,7 +12,8 @@ export function summaryText(result: Result): string {
   return [
     `I scored ${marksText(score)} out of ${maxScore} in “${result.test.title}”${retake ? ' (a retake)' : ''}.`,
     `${correct} correct, ${wrong} wrong, ${skipped} skipped. Accuracy ${formatAccuracy(accuracy)}.`,
-    standing && `${formatPercentile(standing.percentile)} percentile, rank ${rankText(standing.rank, standing.takers)}.`,
+    standing &&
+      `${formatPercentile(standing.percentile)} percentile, rank ${rankText(standing.rank, standing.takers)}.`,
   ]
     .filter(Boolean)
     .join('\n');

@@ -6,5 +6,11 @@ export function totalsOf({ attempt }: Result) {
   const correct = attempt.correct ?? 0;
   const wrong = attempt.wrong ?? 0;
   const skipped = attempt.skipped ?? 0;
-  return { correct, wrong, skipped, score: attempt.score ?? 0, maxScore: (correct + wrong + skipped) * MARKS.correct };
+  return {
+    correct,
+    wrong,
+    skipped,
+    score: attempt.score ?? 0,
+    maxScore: (correct + wrong + skipped) * MARKS.correct,
+  };
 }

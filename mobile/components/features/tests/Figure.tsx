@@ -14,7 +14,12 @@ interface FigureProps {
 /** A number over its name, read out as one phrase. Several share a wrapping row. */
 export function Figure({ label, value, of, className }: FigureProps) {
   return (
-    <View accessible role="group" aria-label={`${label}${of ? ` in ${of}` : ''}: ${value}`} className="grow items-center">
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}${of ? ` in ${of}` : ''}: ${value}`}
+      className="grow items-center"
+    >
       <Text variant="heading" className={cn('text-xl', className)}>
         {value}
       </Text>

@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { BrandFill, Icon, Text, TONES, Touchable, type Tone } from '@/components/ui';
 import { cn } from '@/src/lib/cn';
 import { goHome, useAppNavigation } from '@/src/lib/navigation';
+import { useLocalAttempt } from '@/src/services/attempts';
 import { useNow } from '@/src/services/server-clock';
 import { useLiveToday } from '@/src/services/tests';
 import { clockText, countdownText, marksText, whenText } from './wording';
@@ -49,8 +50,9 @@ export function LiveStatus() {
   const navigation = useAppNavigation();
   const now = useNow();
   const headline = liveHeadline(useLiveToday().data?.items ?? [], now);
+  const local = useLocalAttempt(headline?.test?.id ?? '');
   // The player's banner, just below, offers Resume for every running test.
-  if (!headline || headline.phase === 'running') return null;
+  if (!headline || headline.phase === 'running' || local) return null;
 
   const { test } = headline;
   const { icon, tone, title, hint, action } = stripFor(headline, now);

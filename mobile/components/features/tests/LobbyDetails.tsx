@@ -54,19 +54,32 @@ export function SectionTimes({ test: { sections, sectionTimesMin, durationMin } 
 }
 
 function rulesOf({ kind, sections, sectionTimesMin, durationMin, closesAt, resultBy }: Test) {
-  const rules: [LucideIcon, string][] = [[Timer, 'The timer cannot be paused. At zero, the test submits itself.']];
-  if (sectionTimesMin) rules.push([Lock, 'You cannot leave a section early, or go back to one that has ended.']);
+  const rules: [LucideIcon, string][] = [
+    [Timer, 'The timer cannot be paused. At zero, the test submits itself.'],
+  ];
+  if (sectionTimesMin)
+    rules.push([Lock, 'You cannot leave a section early, or go back to one that has ended.']);
   else if (sections.length > 1) rules.push([ArrowLeftRight, 'Move between sections whenever you like.']);
   rules.push(
     [Flag, 'An answer counts even if you mark it for review.'],
-    [WifiOff, 'If your connection drops, carry on. Answers are saved on this phone, and count if you reconnect within 5 minutes of the end.'],
+    [
+      WifiOff,
+      'If your connection drops, carry on. Answers are saved on this phone, and count if you reconnect within 5 minutes of the end.',
+    ],
   );
   if (kind === 'LIVE' && resultBy) {
     rules.push(
-      [Trophy, `You get one attempt. Start before ${clockText(Date.parse(closesAt))} and you have the full ${durationMin} minutes.`],
-      [Hourglass, `Your score shows at once. Percentile, rank and solutions follow by ${clockText(Date.parse(resultBy))}.`],
+      [
+        Trophy,
+        `You get one attempt. Start before ${clockText(Date.parse(closesAt))} and you have the full ${durationMin} minutes.`,
+      ],
+      [
+        Hourglass,
+        `Your score shows at once. Percentile, rank and solutions follow by ${clockText(Date.parse(resultBy))}.`,
+      ],
     );
-  } else rules.push([Trophy, 'You can retake it, but only your first attempt counts for percentile and rank.']);
+  } else
+    rules.push([Trophy, 'You can retake it, but only your first attempt counts for percentile and rank.']);
   return rules;
 }
 

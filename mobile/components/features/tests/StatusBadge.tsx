@@ -16,4 +16,6 @@ export function statusLook(test: Test, now: number): { label: string; tone: Tone
   return phase === 'open' && test.kind === 'LIVE' ? { label: 'Live now', tone: 'wrong' } : STATUSES[phase];
 }
 
-export const StatusBadge = ({ test, now }: { test: Test; now: number }) => <Badge {...statusLook(test, now)} />;
+export const StatusBadge = ({ test, now }: { test: Test; now: number }) => (
+  <Badge {...statusLook(test, now)} />
+);

@@ -23,7 +23,15 @@ export function TestCard({ test, now }: { test: Test; now: number }) {
   const score = first && `Score ${marksText(first.score)}`;
   // A pass that has run out must not hide attempts that were made with it.
   const sendsToStore = test.locked && !first && !test.running;
-  const name = [test.title, statusLook(test, now).label, test.locked && 'Locked', size, when, score, first && standingText(first)];
+  const name = [
+    test.title,
+    statusLook(test, now).label,
+    test.locked && 'Locked',
+    size,
+    when,
+    score,
+    first && standingText(first),
+  ];
   return (
     <Card
       aria-label={name.filter(Boolean).join(', ')}
@@ -48,7 +56,9 @@ export function TestCard({ test, now }: { test: Test; now: number }) {
             <Text className="font-extrabold text-sm">{score}</Text>
             <Text variant="caption">{standingText(first)}</Text>
           </View>
-          {first.percentile !== null && <ProgressBar label="Percentile" value={first.percentile / 100} className="h-1.5" />}
+          {first.percentile !== null && (
+            <ProgressBar label="Percentile" value={first.percentile / 100} className="h-1.5" />
+          )}
         </View>
       )}
     </Card>

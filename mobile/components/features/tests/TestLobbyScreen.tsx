@@ -47,7 +47,10 @@ function Lobby({ test }: { test: Test }) {
           <Text variant="label" role="heading" className="-mb-2 px-1">
             Your attempts
           </Text>
-          <AttemptRows attempts={test.attempts} onOpen={(attemptId) => navigation.navigate('Result', { attemptId })} />
+          <AttemptRows
+            attempts={test.attempts}
+            onOpen={(attemptId) => navigation.navigate('Result', { attemptId })}
+          />
         </>
       )}
       <Marking test={test} />

@@ -83,7 +83,12 @@ export function TestsScreen() {
         }
         ListFooterComponent={
           hasNextPage ? (
-            <Button label="Show more" variant="ghost" loading={query.isFetchingNextPage} onPress={() => fetchNextPage()} />
+            <Button
+              label="Show more"
+              variant="ghost"
+              loading={query.isFetchingNextPage}
+              onPress={() => fetchNextPage()}
+            />
           ) : null
         }
         renderItem={({ item }) =>

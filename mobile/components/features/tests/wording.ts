@@ -1,6 +1,14 @@
 import type { AttemptSummary, TestOutline } from '@mba/domain/api/tests';
 import { groupDigits } from '@mba/domain/characters';
-import { DAY, formatIndianDay, HOUR, indianClock, MINUTE, SECOND, startOfIndianDay } from '@mba/domain/india-time';
+import {
+  DAY,
+  formatIndianDay,
+  HOUR,
+  indianClock,
+  MINUTE,
+  SECOND,
+  startOfIndianDay,
+} from '@mba/domain/india-time';
 import { formatPercentile } from '@mba/domain/percentile';
 
 export const counted = (count: number, noun: string) =>
@@ -32,7 +40,8 @@ export function spanText(ms: number) {
 }
 
 /** Never "0s" while there is time left. */
-export const countdownText = (until: number, now: number) => spanText(Math.ceil((until - now) / SECOND) * SECOND);
+export const countdownText = (until: number, now: number) =>
+  spanText(Math.ceil((until - now) / SECOND) * SECOND);
 
 export function kindText({ kind, exam }: TestOutline) {
   if (kind === 'GRAND') return exam ? `${exam} grand test` : 'Grand test';
