@@ -2,6 +2,7 @@ import { getLiveToday, getTest, listTests, type Test } from '@mba/domain/api/tes
 import type { TestKind } from '@mba/domain/exams';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { z } from 'zod';
+import { useSession } from '@/src/stores/session';
 import { call } from './api';
 import { persisted, queryClient } from './query-client';
 import { onServerEvent, refreshOn } from './socket';
@@ -12,18 +13,23 @@ const LISTS_KEY = [...TESTS_KEY, 'list'];
 const LIVE_KEY = [...TESTS_KEY, 'live'];
 export const REFRESH_SPREAD_MS = 2000;
 
+const refreshTests = () => queryClient.invalidateQueries({ queryKey: TESTS_KEY });
 let spreadTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** For what happens on every phone at once, such as a publication: each waits a different moment before asking. */
 export function refreshTestsSoon() {
   spreadTimer ??= setTimeout(() => {
     spreadTimer = undefined;
-    void queryClient.invalidateQueries({ queryKey: TESTS_KEY });
+    void refreshTests();
   }, Math.random() * REFRESH_SPREAD_MS);
 }
 
 refreshOn(TESTS_KEY, 'attempt.scored');
 onServerEvent(({ type }) => type === 'test.updated' && refreshTestsSoon());
+// The server works out `locked` from the pass.
+useSession.subscribe(({ session }, { session: before }) => {
+  if (session?.user.premiumUntil !== before?.user.premiumUntil) void refreshTests();
+});
 
 const testPages = z.object({ pages: z.array(listTests.reply), pageParams: z.array(z.string()) });
 
