@@ -18,7 +18,9 @@ Object.assign(process.env, { DATA_DIR: dataDir, DATABASE_URL: '', SMTP_URL: '' }
 
 console.error('Simulating two weeks of aspirants in a throw-away folder…');
 await simulateHistory(process.env, { migrations: 'dist/migrations', content: 'dist/content' });
-console.error(`Sign in as ${DEMO_EMAIL} to see an account with a history. A live test is open for the next hour.`);
+console.error(
+  `Sign in as ${DEMO_EMAIL} to see an account with a history. A live test is open for the next hour.`,
+);
 
 // From here the server stops itself cleanly on these.
 process.off('SIGINT', leave).off('SIGTERM', leave);

@@ -44,7 +44,10 @@ export async function sitTest({ core, setTime }: World, takers: Aspirant[], test
   const { questionIds, durationMin } = await readTest(core.db, testId);
   const bank = await questionsById(core.db, questionIds);
   const started = await Promise.all(
-    takers.map(async (taker) => ({ taker, attempt: await taker.call(startAttempt, { params: { id: testId } }) })),
+    takers.map(async (taker) => ({
+      taker,
+      attempt: await taker.call(startAttempt, { params: { id: testId } }),
+    })),
   );
   const tookMs = Math.round(0.9 * durationMin * MINUTE);
   setTime(core.now() + tookMs);
@@ -64,6 +67,8 @@ export async function practise(aspirant: Aspirant, topicId: string, count: numbe
     if (question.locked) return;
     const chosenIndex = answerOf(aspirant, question);
     const secondsTaken = Math.round(between(40, 160));
-    await aspirant.call(answerPractice, { body: { id: randomUUID(), questionId: question.id, chosenIndex, secondsTaken } });
+    await aspirant.call(answerPractice, {
+      body: { id: randomUUID(), questionId: question.id, chosenIndex, secondsTaken },
+    });
   }
 }

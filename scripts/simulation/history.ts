@@ -44,16 +44,27 @@ async function scheduleLiveTest({ core }: World, opensAt: number, closesAt: numb
 /** Some tests are left untaken, for the visitor to try. */
 async function planDays(demo: Aspirant, firstDay: number): Promise<Day[]> {
   const freeTests = async (kind: 'TOPIC' | 'GRAND') =>
-    (await demo.call(listTests, { query: { kind } })).items.filter(({ locked }) => !locked).map(({ id }) => id);
+    (await demo.call(listTests, { query: { kind } })).items
+      .filter(({ locked }) => !locked)
+      .map(({ id }) => id);
   const topicTests = everyThird(await freeTests('TOPIC'));
   const grandTests = (await freeTests('GRAND')).slice(0, 2);
   // The first topic test comes round again, as a retake.
   const testIds = [...topicTests, ...grandTests, ...topicTests.slice(0, 1)];
   const topicIds = (await demo.call(listTopics)).items.map(({ id }) => id);
-  return Array.from({ length: DAYS }, (_, day) => ({ start: firstDay + day * DAY, testId: testIds[day], topicIds }));
+  return Array.from({ length: DAYS }, (_, day) => ({
+    start: firstDay + day * DAY,
+    testId: testIds[day],
+    topicIds,
+  }));
 }
 
-async function liveThrough(world: World, demo: Aspirant, others: Aspirant[], { start, testId, topicIds }: Day) {
+async function liveThrough(
+  world: World,
+  demo: Aspirant,
+  others: Aspirant[],
+  { start, testId, topicIds }: Day,
+) {
   world.setTime(start + 9 * HOUR);
   await planLiveTests(world.core);
   const practisers = [demo, ...others.filter(() => happens(PRACTISERS_A_DAY / others.length))];
@@ -72,7 +83,11 @@ async function liveThrough(world: World, demo: Aspirant, others: Aspirant[], { s
 }
 
 /** Fills an empty database through the real routes, on a clock that starts two weeks back. */
-export async function simulateHistory(environment: Environment, folders: Folders, now = Date.now()): Promise<void> {
+export async function simulateHistory(
+  environment: Environment,
+  folders: Folders,
+  now = Date.now(),
+): Promise<void> {
   // It opened a paper's length ago, so that the cohort has already finished it.
   const opensAt = Math.floor(now / MINUTE - LIVE_PAPER.durationMin) * MINUTE;
   const firstDay = startOfIndianDay(opensAt) - DAYS * DAY;
