@@ -61,7 +61,7 @@ function alreadyListed(testId: string): Test | undefined {
 }
 
 export const useTest = (testId: string) =>
-  useQuery({
+  useQuery<Test>({
     queryKey: [...TESTS_KEY, 'one', testId],
     queryFn: ({ signal }) => call(getTest, { params: { id: testId } }, { signal }),
     placeholderData: () => alreadyListed(testId),
