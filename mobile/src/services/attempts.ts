@@ -85,3 +85,15 @@ export const useRunningAttempts = () =>
     queryKey: RUNNING_ATTEMPTS,
     queryFn: async ({ signal }) => (await call(listRunningAttempts, {}, { signal })).items,
   });
+
+export function useOpenAttempt(id: string) {
+  const userId = useUser().id;
+  return useQuery({
+    queryKey: ['open-attempt', id],
+    queryFn: () => openAttempt(userId, id),
+    networkMode: 'always',
+    refetchOnReconnect: true,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+}

@@ -17,6 +17,10 @@ const subscribeToOnline = (listener: () => void) => onlineManager.subscribe(list
 /** Whether the device has a network. The server may still be out of reach. */
 export const useOnline = () => useSyncExternalStore(subscribeToOnline, () => onlineManager.isOnline());
 
+const subscribeToFocus = (listener: () => void) => focusManager.subscribe(listener);
+
+export const useInForeground = () => useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
+
 /** Calls `listener` when the network returns or the app comes to the foreground. */
 export function onWake(listener: () => void): () => void {
   const whenTrue = (value: boolean) => value && listener();
