@@ -50,9 +50,12 @@ async function buildSite(command: string, workspace: string, to: string): Promis
 }
 
 async function buildServer(): Promise<void> {
+  rmSync('dist/chunks', { recursive: true, force: true });
   await esbuild.build({
     entryPoints: ['server/src/cli.ts'],
-    outfile: 'dist/cli.js',
+    outdir: 'dist',
+    chunkNames: 'chunks/[name]-[hash]',
+    splitting: true,
     bundle: true,
     platform: 'node',
     format: 'esm',
