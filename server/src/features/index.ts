@@ -15,6 +15,7 @@ import { purchases } from './purchases/routes';
 import { moderation } from './moderation/routes';
 import { notebook } from './notebook/routes';
 import { practice } from './practice/routes';
+import { ranking } from './ranking/routes';
 import { rekey } from './rekey/routes';
 import { results } from './results/routes';
 import { adminTests } from './tests/admin-routes';
@@ -45,5 +46,6 @@ export const FEATURES: Feature[] = [
   moderation,
   bank,
   messages,
+  ranking,
   // Keep one feature a line.
 ];

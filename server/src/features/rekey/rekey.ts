@@ -7,6 +7,7 @@ import { questions } from '../../db/schema/bank';
 import { tests } from '../../db/schema/tests';
 import { dissolveAutomaticHolding } from '../live/automatic';
 import { announceRemarking, remarkPractice } from '../practice/remarking';
+import { rerank } from '../ranking/rerank';
 import { lockFigures } from '../tests/figures';
 import { announceTests, readPaper } from '../tests/paper';
 import { tellMovedTakers } from './notices';
@@ -42,6 +43,7 @@ export async function rekey(core: Core, questionId: string, newIndex: Key, dryRu
     const told: string[][] = [];
     if (!change.dryRun) {
       await tx.update(questions).set({ correctIndex: newIndex }).where(thisQuestion);
+      await rerank(tx, effects, remarked);
       for (const { id } of effects) told.push(await tellMovedTakers(tx, id, at));
       changedTests.push(...effects.map(({ id }) => id));
     }
