@@ -58,7 +58,11 @@ export function NextSteps({ result }: { result: Result }) {
       <Row
         icon={ClipboardList}
         title="Pick another test"
-        hint={`The next live test is ${whenText(nextLiveOpening(test.nextOpensAt, now), now)}`}
+        hint={
+          test.nextOpensAt
+            ? `The next live test is ${whenText(nextLiveOpening(test.nextOpensAt, now), now)}`
+            : 'Live, topic-wise or grand'
+        }
         onPress={() => goHome(navigation, 'Tests')}
       />
     </View>

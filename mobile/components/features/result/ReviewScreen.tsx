@@ -93,10 +93,7 @@ function Solutions({ review, ...opened }: { review: Review } & Omit<Routes['Revi
       <View className="px-5 py-1">
         <Segmented
           label="Questions to show"
-          options={REVIEW_FILTERS.map(({ value, label }) => ({
-            value,
-            label: value === 'all' ? label : `${label} ${filtered(items, value).length}`,
-          }))}
+          options={REVIEW_FILTERS}
           value={filter}
           onChange={changeFilter}
         />

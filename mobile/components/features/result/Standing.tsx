@@ -10,7 +10,7 @@ import { Banner, Text } from '@/components/ui';
 import { Distribution } from './Distribution';
 
 function Working({ below, tied, takers, percentile }: Place) {
-  const sum = `100 × (${groupDigits(below)} + ½ × ${groupDigits(tied)}) ÷ ${groupDigits(takers - 1)} = ${formatPercentile(percentile)}`;
+  const sum = `100 × (${groupDigits(below)} + 0.5 × ${groupDigits(tied)}) ÷ ${groupDigits(takers - 1)} = ${formatPercentile(percentile)}`;
   return (
     <View className="gap-1 rounded-panel bg-muted p-4">
       <Text className="font-semibold text-sm">
@@ -52,7 +52,7 @@ export function Standing({ analysis, score, final }: StandingProps) {
         />
       )}
       <View className="gap-2">
-        <Text variant="label">Score that reached the percentile</Text>
+        <Text variant="label">Score for each percentile</Text>
         <View className="flex-row flex-wrap gap-2">
           {cutOffs.map((cutOff) => (
             <Figure

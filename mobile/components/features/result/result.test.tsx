@@ -77,7 +77,7 @@ beforeEach(() => useReducedMotion.mockReturnValue(false));
 it('shows the working, gives the chart in words, and opens the questions behind a loss', async () => {
   await open(aResult());
   expect(screen.getByText('412 below you, 17 tied, 1,204 takers')).toBeOnTheScreen();
-  expect(screen.getByText('100 × (412 + ½ × 17) ÷ 1,203 = 34.95')).toBeOnTheScreen();
+  expect(screen.getByText('100 × (412 + 0.5 × 17) ÷ 1,203 = 34.95')).toBeOnTheScreen();
   expect(screen.getByLabelText(/You scored 16\. −2 to 0: 412 takers; 16 to 18: 18 takers/)).toBeOnTheScreen();
   expect(screen.getByLabelText('99th: —')).toBeOnTheScreen();
   expect(screen.getByLabelText('Time in Quant: 10m 05s')).toBeOnTheScreen();

@@ -53,9 +53,12 @@ function Lobby({ test }: { test: Test }) {
           />
         </>
       )}
-      <Marking test={test} />
-      <SectionTimes test={test} />
-      <Rules test={test} />
+      {/* A keyboard needs somewhere to stop before it can scroll the page. */}
+      <View role="region" aria-label="About this test" tabIndex={0} className="gap-4">
+        <Marking test={test} />
+        <SectionTimes test={test} />
+        <Rules test={test} />
+      </View>
     </>
   );
 }
