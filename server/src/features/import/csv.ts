@@ -39,13 +39,20 @@ function decode(content: Buffer): string {
 function separatorOf(text: string): string {
   const lines = text
     .slice(0, SAMPLE_LENGTH)
-    .replace(/(?<=^|[\t;,])"(?:[^"]|"")*"/gm, '')
+    .replace(/(?<=^|[\t;,] ?)"(?:[^"]|"")*"/gm, '')
     .split(/[\r\n]+/);
   const wideLines = SEPARATORS.map(
     (separator) => lines.filter((line) => line.split(separator).length >= CELLS_IN_A_QUESTION).length,
   );
   const most = Math.max(...wideLines);
   return SEPARATORS.find((_, index) => most > 0 && wideLines[index] === most) ?? ',';
+}
+
+/** In a file typed by hand, a space follows nearly every separator and is no part of the cell. */
+function isSpaced(text: string, separator: string): boolean {
+  const [, ...after] = text.slice(0, SAMPLE_LENGTH).trimEnd().split(separator);
+  const spaced = after.filter((piece) => /^[ \r\n]/.test(piece));
+  return separator !== '\t' && spaced.length >= 0.9 * after.length;
 }
 
 function faultsIn(cells: string[]): Row['faults'] {
@@ -78,6 +85,7 @@ export async function readCsv(content: Buffer): Promise<Table> {
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,
+      ltrim: isSpaced(text, delimiter),
       raw: true,
       // Whatever lies past the last allowed column arrives as one cell.
       ignore_last_delimiters: IMPORT_LIMITS.columns + 1,

@@ -19,6 +19,7 @@ const HEADER = 'Question,Option A,Option B,Option C,Option D,Correct answer';
 
 test.each([
   'Q?,w,x,y,z,B',
+  'Q?, w, "x", y, z, B',
   'Q?\tw\tx\ty\tz\t(b)',
   '\uFEFFTitle\r\n\r\nANSWER;a;b;c;d;stem\r\nx;w;x;y;z;Q?\r\n',
   'question,choice0,choice1,choice2,choice3,answer\nQ?,w,x,y,z,1',
