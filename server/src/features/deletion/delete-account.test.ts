@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { publishTest } from '@mba/domain/api/admin-tests';
 import { getMe, signInByEmail } from '@mba/domain/api/account';
 import { getAttempt } from '@mba/domain/api/attempts';
 import { deleteMe } from '@mba/domain/api/deletion';
 import { answerPractice } from '@mba/domain/api/practice';
 import { verifyPurchase } from '@mba/domain/api/purchases';
+import { getRanking } from '@mba/domain/api/ranking';
 import { blockAuthor, createPost, createReply, listPosts, setUpvote } from '@mba/domain/api/wall';
+import { HOUR } from '@mba/domain/india-time';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { rowsOf } from '../../db/database';
@@ -46,17 +49,42 @@ test('no table keeps a trace of the user, and counts and running figures drop th
   await user.call(setUpvote, { params, body: { upvoted: true } });
   await other.call(blockAuthor, { params: { id: user.id } });
   await server.nobody.call(signInByEmail, { body: { email } });
+  await server.runJobs('recompute ranking');
   const traces = `${user.id}|${email}|Leaving aspirant`;
   expect(await tablesHolding(traces)).toEqual(
-    expect.arrayContaining(['attempts', 'rate_limits', 'sign_in_codes']),
+    expect.arrayContaining(['attempts', 'rank_entries', 'rate_limits', 'sign_in_codes']),
   );
 
   await user.call(deleteMe);
   expect(await tablesHolding(traces)).toEqual([]);
   expect((await user.send(getMe)).status).toBe(401);
   expect(await other.call(getAttempt, { params: { id: attempt.id } })).toMatchObject({ rank: 1, takers: 1 });
+  for (const period of ['WEEK', 'ALL']) {
+    expect(await other.call(getRanking, { query: { period } })).toMatchObject({
+      items: [{ rank: 1, isMe: true }],
+      me: { rank: 1 },
+      ranked: 1,
+    });
+  }
   const { items } = await other.call(listPosts);
   expect(items.filter(({ kind }) => kind === 'USER')).toMatchObject([
     { text: 'Theirs', replyCount: 0, upvotes: 0 },
   ]);
+});
+
+test('published figures stay as they were, and the next ranking keeps no bare points', async () => {
+  const [user, other] = [await server.signIn(), await server.signIn()];
+  const paper = await addTest(server, { kind: 'LIVE' });
+  await takeTest(server, user, paper.id, 5);
+  const params = { id: (await takeTest(server, other, paper.id, 1)).id };
+  server.clock.advance(HOUR);
+  await (await server.signInAdmin()).call(publishTest, { params: { id: paper.id } });
+  await server.runJobs('recompute ranking');
+
+  await user.call(deleteMe);
+  expect(await tablesHolding(user.id)).toEqual([]);
+  expect(await other.call(getAttempt, { params })).toMatchObject({ rank: 2, takers: 2, percentile: 0 });
+  server.clock.advance(HOUR);
+  await server.runJobs('recompute ranking');
+  expect(await rowsOf(server.core.db, sql`select 1 from rank_entries where user_id is null`)).toEqual([]);
 });

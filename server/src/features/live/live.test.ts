@@ -1,3 +1,4 @@
+import { updateTopic } from '@mba/domain/api/admin-bank';
 import { deleteTest, getAdminTest, getLiveOverview, publishTest } from '@mba/domain/api/admin-tests';
 import { getAttempt, saveAnswers, startAttempt, submitAttempt } from '@mba/domain/api/attempts';
 import { getResult, getReview } from '@mba/domain/api/results';
@@ -133,6 +134,17 @@ it('reuses the oldest paper when the reserve runs out, until new stock comes', a
   await addStock(1);
   await moveTo('2027-03-04T11:00');
   expect((await liveTests()).slice(3).map(({ repeated }) => repeated)).toEqual([false, true]);
+});
+
+it('draws nothing from an archived topic, fresh or repeated', async () => {
+  const kept = await addQuestions(server, 8, { pool: 'LIVE', topicId: 'kept' });
+  await addStock(2);
+  await admin.call(updateTopic, { params: { id: 'test-quant' }, body: { archived: true } });
+  expect((await admin.call(getLiveOverview)).daysOfStock).toBe(2);
+  for (const day of [2, 3, 4]) await moveTo(`2027-03-0${day}T10:00`);
+  const drawn = (await liveTests()).slice(2);
+  expect(drawn.map(({ repeated }) => repeated)).toEqual([false, false, true]);
+  for (const { questionIds } of drawn) expect(questionIds.filter((id) => kept.includes(id))).toHaveLength(4);
 });
 
 it('drops a deleted account from running figures, but not from published ones', async () => {

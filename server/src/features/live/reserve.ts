@@ -16,7 +16,7 @@ const reserveUnits = (db: Db, { withUsed }: { withUsed: boolean }) =>
         )
         select min(topics.section) as section, json_agg(questions.id order by questions.seq) as "questionIds"
         from questions join topics on topics.id = topic_id left join last_uses on last_uses.id = questions.id
-        where pool = 'LIVE' and not questions.archived and correct_index is not null
+        where pool = 'LIVE' and not questions.archived and not topics.archived and correct_index is not null
         group by coalesce(set_id, questions.id)
         having bool_and(not premium and coalesce(last_uses.published, test_id is null))
         order by max(opened_at) nulls last, min(questions.seq)`,

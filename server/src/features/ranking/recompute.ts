@@ -43,7 +43,8 @@ export async function advanceRun(tx: Db, runId: number, size: number): Promise<b
   const finished = ids.length < size;
   await tx
     .update(rankingRuns)
-    .set({ doneThrough: ids.at(-1), finished })
+    // A finished run must not hold the id of an account that may be deleted.
+    .set({ doneThrough: finished ? BEFORE_EVERY_ID : ids.at(-1), finished })
     .where(thisRun);
   if (finished) {
     await rankLevelsOf(tx, run);
