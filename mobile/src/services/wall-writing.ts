@@ -20,12 +20,28 @@ const addressOf = (reply: api.PostReply) => ({ id: reply.postId, replyId: reply.
 
 export const uploadImage = (form: FormData) => call(uploadPostImage, {}, { form });
 
-export async function savePost({ id, ...body }: api.PostDraft, editedId?: string) {
-  const post = editedId
-    ? await call(api.editPost, { params: { id: editedId }, body })
-    : await call(api.createPost, { body: { id, ...body } });
+/** Answered when the server already holds other words under a draft's id, since an earlier reply was lost. */
+export interface EarlierVersion {
+  replace: () => Promise<unknown>;
+}
+
+const POST_CONTENT = ['text', 'sectionTag', 'imageUrl', 'questionId'] as const;
+
+function showSaved(post: api.Post) {
   showPost(post);
   void queryClient.invalidateQueries({ queryKey: FEED });
+}
+
+export async function editPost(id: string, draft: api.PostDraft): Promise<undefined> {
+  const { text, sectionTag = null, imageUrl = null, questionId = null } = draft;
+  showSaved(await call(api.editPost, { params: { id }, body: { text, sectionTag, imageUrl, questionId } }));
+}
+
+export async function sendPost(draft: api.PostDraft): Promise<EarlierVersion | undefined> {
+  const post = await call(api.createPost, { body: draft });
+  showSaved(post);
+  const same = POST_CONTENT.every((field) => post[field] === (draft[field] ?? null));
+  return same ? undefined : { replace: () => editPost(post.id, draft) };
 }
 
 export async function deletePost(id: string) {
@@ -44,9 +60,11 @@ export async function setUpvote({ id, upvoted }: Pick<api.Post, 'id' | 'upvoted'
   showPost(await call(api.setUpvote, { params: { id }, body: { upvoted } }));
 }
 
-export async function sendReply(postId: string, body: api.ReplyDraft) {
-  await call(api.createReply, { params: { id: postId }, body });
+export async function sendReply(postId: string, body: api.ReplyDraft): Promise<EarlierVersion | undefined> {
+  const reply = await call(api.createReply, { params: { id: postId }, body });
   await refreshThread(postId);
+  if (reply.text === body.text) return undefined;
+  return { replace: () => deleteReply(reply).then(() => sendReply(postId, body)) };
 }
 
 export async function deleteReply(reply: api.PostReply) {

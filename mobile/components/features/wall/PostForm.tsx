@@ -10,7 +10,7 @@ import { Screen, ScreenHeader } from '@/components/layout';
 import { Banner, Button, Chip, confirm, Field, IconButton, toast } from '@/components/ui';
 import { useAppNavigation } from '@/src/lib/navigation';
 import { errorMessage } from '@/src/services/api';
-import { savePost } from '@/src/services/wall-writing';
+import { editPost, sendPost } from '@/src/services/wall-writing';
 import { isBlank, useDraftForm } from './drafts';
 import { DraftText } from './DraftText';
 import { PostImage } from './PostImage';
@@ -33,7 +33,7 @@ export function PostForm({ draftKey, opening, postId }: PostFormProps) {
     key: draftKey,
     schema: postDraft,
     opening,
-    send: (draft) => savePost(draft, postId),
+    send: (draft) => (postId ? editPost(postId, draft) : sendPost(draft)),
     onSent() {
       toast.success(words.done);
       navigation.goBack();

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { postDraft, type PostDraft, type replyDraft } from '@mba/domain/api/wall';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { confirm } from '@/components/ui';
-import { useWallWrite } from '@/src/services/wall-writing';
+import { useWallWrite, type EarlierVersion } from '@/src/services/wall-writing';
 import { defineRecord } from '@/src/stores/records';
 import { useUser } from '@/src/stores/session';
 
@@ -29,6 +29,14 @@ const replacesDraft = () =>
     cancelLabel: 'Keep my draft',
   });
 
+const replacesEarlier = () =>
+  confirm({
+    title: 'Already on the wall',
+    message: 'An earlier version of this did reach the wall. Replace it with this one?',
+    confirmLabel: 'Replace it',
+    cancelLabel: 'Keep both',
+  });
+
 /** What a form opens with: the saved draft, or else `start`. A prefill asks before it takes a draft's place. */
 export function useOpeningDraft(key: string, start: PostDraft, isPrefill = false) {
   const userId = useUser().id;
@@ -48,7 +56,7 @@ interface DraftFormOptions {
   key: string;
   schema: typeof postDraft | typeof replyDraft;
   opening: PostDraft;
-  send: (draft: PostDraft) => Promise<unknown>;
+  send: (draft: PostDraft) => Promise<EarlierVersion | undefined>;
   onSent: () => void;
 }
 
@@ -59,29 +67,40 @@ export function useDraftForm({ key, schema, opening, send, onSent }: DraftFormOp
     resolver: zodResolver(schema),
     defaultValues: opening,
   });
-  // The same words keep their id, so sending them again cannot double them. Changed words must not pass for a retry.
-  const [id, setId] = useState(() => opening.id ?? randomUUID());
+  // A draft keeps its id until it is emptied, so that sending it again, edited or not, cannot double it.
+  const id = useRef(opening.id);
 
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
         callback({ values }) {
-          const draft = { ...values, id: randomUUID() };
-          setId(draft.id);
-          void (isBlank(draft) ? drafts.remove(userId, key) : drafts.write(userId, draft, key));
+          if (isBlank(values)) id.current = undefined;
+          void (isBlank(values)
+            ? drafts.remove(userId, key)
+            : drafts.write(userId, { ...values, id: id.current }, key));
         },
       }),
     [subscribe, userId, key],
   );
 
-  const sending = useWallWrite(async (draft: PostDraft) => {
+  async function deliver(values: PostDraft) {
+    id.current ??= randomUUID();
+    const draft = { ...values, id: id.current };
     await drafts.write(userId, draft, key);
-    await send(draft);
+    return send(draft);
+  }
+
+  const sending = useWallWrite(async (values: PostDraft) => {
+    const earlier = await deliver(values);
+    if (earlier && (await replacesEarlier())) await earlier.replace();
+    else if (earlier) {
+      id.current = undefined;
+      await deliver(values);
+    }
     await drafts.remove(userId, key);
   });
-  const submit = () =>
-    void handleSubmit((values) => sending.mutate({ ...values, id }, { onSuccess: onSent }))();
+  const submit = () => void handleSubmit((values) => sending.mutate(values, { onSuccess: onSent }))();
 
   return { control, setValue, sending, submit, clear: () => reset(BLANK) };
 }

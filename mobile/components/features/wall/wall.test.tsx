@@ -1,10 +1,11 @@
 import { uploadPostImage } from '@mba/domain/api/images';
-import { createPost, getPost, listPosts } from '@mba/domain/api/wall';
+import { createPost, createReply, deleteReply, getPost, listPosts } from '@mba/domain/api/wall';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as picker from 'expo-image-picker';
 import { navigationRef } from '@/src/lib/navigation';
 import { fakeApi, fakeSocket, refusal, renderScreen } from '@/testing';
 import { ComposeScreen } from './ComposeScreen';
+import { ReplyForm } from './ReplyForm';
 import { WallScreen } from './WallScreen';
 
 jest.mock('expo-image-picker', () => ({
@@ -32,13 +33,38 @@ test('a refused draft survives leaving, and is sent again under the same id', as
   await waitFor(() => expect(fakeApi.calls(createPost)).toHaveLength(2));
   unmount();
 
-  fakeApi.on(createPost, aPost('new'));
+  fakeApi.on(createPost, aPost('new', 'A doubt'));
   renderScreen(<ComposeScreen />);
   await screen.findByDisplayValue('A doubt');
   await press('Post');
   await screen.findByText('Posted to the wall');
   const [first, ...retries] = fakeApi.calls(createPost).map(({ body }) => body);
   expect(retries).toEqual([first, first]);
+});
+
+test.each([
+  ['Replace it', ['Ninety-one']],
+  ['Keep both', ['Ninety', 'Ninety-one']],
+])('a reply edited after its answer was lost asks, and "%s" leaves %j', async (choice, left) => {
+  const stored = new Map();
+  const store = ({ body: { id, text } }) => {
+    if (!stored.has(id)) stored.set(id, { ...aPost(id, text), postId: 'post', accepted: false });
+    return stored.get(id);
+  };
+  fakeApi.on(createReply, (request) => store(request) && refusal(504, 'No answer.'));
+  fakeApi.on(deleteReply, ({ params }) => ({ ok: stored.delete(params.replyId) }));
+  const onSent = jest.fn();
+  renderScreen(<ReplyForm postId="post" onSent={onSent} />);
+  fireEvent.changeText(await screen.findByLabelText('Your reply'), 'Ninety');
+  await press('Send reply');
+  await screen.findByText('No answer.', {}, SLOWLY);
+
+  fakeApi.on(createReply, store);
+  fireEvent.changeText(screen.getByLabelText('Your reply'), 'Ninety-one');
+  await press('Send reply');
+  await press(choice);
+  await waitFor(() => expect(onSent).toHaveBeenCalled());
+  expect([...stored.values()].map(({ text }) => text)).toEqual(left);
 });
 
 test('denied photo access is explained, and an image over 5 MB is not uploaded', async () => {
