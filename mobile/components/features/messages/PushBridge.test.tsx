@@ -1,4 +1,5 @@
 import { savePushToken } from '@mba/domain/api/messages';
+import { getLiveToday } from '@mba/domain/api/tests';
 import { DAY, HOUR, indianDate, indianDateTime, parseIndianTime, toIso } from '@mba/domain/india-time';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
@@ -7,7 +8,8 @@ import { navigationRef, openLink } from '@/src/lib/navigation';
 import { signOut } from '@/src/services/account';
 import { inTurn } from '@/src/services/push-memory';
 import { startSession } from '@/src/stores/session';
-import { aUser, currentRoute, fakeApi, forgetMemory, renderScreen } from '@/testing';
+import { aUser, currentRoute, fakeApi, fakeSocket, forgetMemory, renderScreen } from '@/testing';
+import { aLiveTest, indianIso } from '@/testing/exams';
 import { fakeInbox } from '@/testing/messages';
 import { MessagesButton } from './MessagesButton';
 import { PushBridge } from './PushBridge';
@@ -149,6 +151,18 @@ describe('reminders', () => {
     await settled();
     expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalledTimes(1);
     expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('follow a live test that is moved', async () => {
+    const openAt = (time) =>
+      fakeApi.on(getLiveToday, { items: [aLiveTest({ opensAt: indianIso(`2027-03-01T${time}`) })] });
+    const times = () => reminders().map(({ trigger }) => indianDateTime(trigger.date + 30_000));
+    openAt('18:00');
+    open();
+    await waitFor(() => expect(times()).toContain('2027-03-01T17:50'));
+    openAt('19:00');
+    act(() => fakeSocket.emit({ type: 'test.updated', testId: 'live' }));
+    await waitFor(() => expect(times()).toContain('2027-03-01T18:50'), { timeout: 6000 });
   });
 
   it("stand for the daily four's first notice, but not for a new four", async () => {

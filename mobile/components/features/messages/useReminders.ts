@@ -1,12 +1,10 @@
-import { getLiveToday } from '@mba/domain/api/tests';
 import { HOUR, indianDate } from '@mba/domain/india-time';
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { call } from '@/src/services/api';
 import { useInbox } from '@/src/services/messages';
 import { usePushPermission } from '@/src/services/push-permission';
 import { scheduleReminders } from '@/src/services/reminders';
 import { useNow } from '@/src/services/server-clock';
+import { useLiveToday } from '@/src/services/tests';
 import { useUser } from '@/src/stores/session';
 
 /** Keeps the system's reminders in step with the user's choices, the live tests and the date. */
@@ -14,8 +12,7 @@ export function useReminders() {
   const { id, notifications } = useUser();
   const allowed = usePushPermission() === 'granted';
   const today = indianDate(useNow(HOUR / 2));
-  const live = useQuery({ queryKey: ['live-reminders', today], queryFn: () => call(getLiveToday) }).data
-    ?.items;
+  const live = useLiveToday().data?.items;
   const announcedToday = Boolean(
     useInbox().data?.pages[0]?.items.some(({ targetRef }) => targetRef === `daily-four:${today}`),
   );
