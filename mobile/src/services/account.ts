@@ -40,6 +40,8 @@ export const refreshUser = () => queryClient.invalidateQueries({ queryKey: ME })
 
 export const useSaveProfile = () =>
   useMutation({
+    // One at a time, so that the last switch flipped is the last one saved.
+    scope: { id: 'profile' },
     mutationFn: (body: Profile) => call(updateMe, { body }),
     async onSuccess(user) {
       // A read that began before the save would put the old profile back.
@@ -66,5 +68,9 @@ export async function signOut() {
 export async function forgetAccount(userId: string) {
   await leave();
   queue.unload(userId);
-  await Promise.all([eraseRecords(userId, 'precious'), eraseRecords(userId, 'cache'), discardPapersOf(userId)]);
+  await Promise.all([
+    eraseRecords(userId, 'precious'),
+    eraseRecords(userId, 'cache'),
+    discardPapersOf(userId),
+  ]);
 }
