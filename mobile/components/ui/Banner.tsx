@@ -24,12 +24,15 @@ export function Banner({ message, tone = 'neutral', icon = Info, action, classNa
       className={cn('flex-row items-center gap-3 rounded-panel px-4', tint, className)}
     >
       <Icon icon={icon} colour={colour} />
-      <Text className="flex-1 py-3 text-sm">{message}</Text>
-      {action && (
-        <Touchable onPress={action.onPress} className="max-w-[40%] items-center justify-center">
-          <Text className={cn('font-extrabold text-sm', text)}>{action.label}</Text>
-        </Touchable>
-      )}
+      {/* With large text the action drops below the message, instead of squeezing it. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <Text className="shrink grow basis-40 py-3 text-sm">{message}</Text>
+        {action && (
+          <Touchable onPress={action.onPress} className="max-w-full justify-center">
+            <Text className={cn('font-extrabold text-sm', text)}>{action.label}</Text>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MODAL_ROLE } from '@/src/platform/modal-role';
 import { useReducedMotion } from '@/src/platform/reduced-motion';
 import { IconButton } from './IconButton';
 import { Scrim } from './Scrim';
@@ -27,6 +28,7 @@ export function BottomSheet({ visible, title, onClose, children, footer }: Botto
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       animationType={still ? 'none' : 'fade'}
+      {...MODAL_ROLE}
       aria-label={title}
       onRequestClose={onClose}
     >

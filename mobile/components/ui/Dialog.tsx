@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
+import { MODAL_ROLE } from '@/src/platform/modal-role';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
 
@@ -43,6 +44,7 @@ export function Dialog({ visible, title, message, onClose, children }: DialogPro
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      {...MODAL_ROLE}
       aria-label={title}
       onRequestClose={onClose}
     >

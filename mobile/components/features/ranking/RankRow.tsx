@@ -1,7 +1,7 @@
 import type { RankEntry } from '@mba/domain/api/ranking';
 import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
-import { Avatar, IconDisc, Text, Touchable } from '@/components/ui';
+import { Icon, Text, Touchable } from '@/components/ui';
 import { cn } from '@/src/lib/cn';
 import { formatPoints, pointsInWords } from './wording';
 
@@ -32,13 +32,9 @@ export function RankRow({ entry, onPress }: { entry: RankEntry; onPress: () => v
           {rank}
         </Text>
       </View>
-      {userId ? (
-        <Avatar name={displayName} size={36} ringed={isMe} />
-      ) : (
-        <IconDisc icon={Lock} tone="neutral" size={36} />
-      )}
+      {!userId && <Icon icon={Lock} colour="secondary" size={18} />}
       <View className="flex-1">
-        <Text variant="strong" numberOfLines={2} className={cn(!userId && 'text-secondary')}>
+        <Text variant="strong" className={cn(!userId && 'text-secondary')}>
           {displayName}
         </Text>
         {isMe && <Text className="font-semibold text-xs text-brand">You</Text>}

@@ -1,7 +1,9 @@
 import { targetExamName } from '@mba/domain/exams';
 import Crown from 'lucide-react-native/icons/crown';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { View } from 'react-native';
 import { Screen, ScreenHeader } from '@/components/layout';
-import { Avatar, Text } from '@/components/ui';
+import { Avatar, Icon, Text } from '@/components/ui';
 import { useAppNavigation } from '@/src/lib/navigation';
 import { passOf } from '@/src/services/purchases';
 import { useUser } from '@/src/stores/session';
@@ -19,7 +21,11 @@ export function SettingsScreen() {
         <SettingsRow
           title={name}
           hint={`${user.targetExams.map(targetExamName).join(', ')} · ${user.targetYear}`}
-          aria-label={`Edit profile, ${name}`}
+          trailing={
+            <View role="img" aria-label="Edit profile">
+              <Icon icon={Pencil} colour="secondary" />
+            </View>
+          }
           leading={<Avatar name={name} size={44} ringed />}
           onPress={() => navigation.navigate('EditProfile')}
         >

@@ -17,7 +17,7 @@ export function Checkout({ billing }: { billing: Billing }) {
     <QueryState query={products}>
       {(onSale) => (
         <View className="gap-3">
-          <View role="radiogroup" aria-label="Length of the pass" className="flex-row gap-3">
+          <View role="radiogroup" aria-label="Length of the pass" className="gap-2">
             {onSale.map((product) => (
               <PassChoice
                 key={product.productId}

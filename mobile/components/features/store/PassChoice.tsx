@@ -22,16 +22,14 @@ export function PassChoice({ product, chosen, onChoose }: PassChoiceProps) {
       aria-label={`${length}, ${price}`}
       onPress={onChoose}
       className={cn(
-        'flex-1 rounded-row border-2 p-3 pl-4',
+        'flex-row items-center gap-3 rounded-row border-2 px-4 py-3',
         chosen ? 'border-brand bg-brand-tint' : 'border-border bg-card',
       )}
     >
-      <Text variant="heading">{length}</Text>
-      <View className="flex-row items-center gap-2">
-        <Text variant="hint" className="flex-1">
-          {price}
-        </Text>
-        <Icon icon={chosen ? CircleCheck : Circle} colour={chosen ? 'brand' : 'secondary'} />
+      <Icon icon={chosen ? CircleCheck : Circle} colour={chosen ? 'brand' : 'secondary'} />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="heading">{length}</Text>
+        <Text variant="hint">{price}</Text>
       </View>
     </Touchable>
   );

@@ -1,6 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { Screen, ScreenHeader } from '@/components/layout';
-import { Avatar, Button, EmptyState, QueryState, Row, toast } from '@/components/ui';
+import { Button, Card, EmptyState, QueryState, Text, toast } from '@/components/ui';
 import { errorMessage } from '@/src/services/api';
 import { useBlockedAuthors } from '@/src/services/wall-reading';
 import { unblockAuthor, useWallWrite } from '@/src/services/wall-writing';
@@ -8,20 +8,19 @@ import { unblockAuthor, useWallWrite } from '@/src/services/wall-writing';
 function BlockedAuthor({ id, displayName }: { id: string; displayName: string }) {
   const unblock = useWallWrite(unblockAuthor);
   return (
-    <Row
-      title={displayName}
-      leading={<Avatar name={displayName} />}
-      trailing={
-        <Button
-          label="Unblock"
-          aria-label={`Unblock ${displayName}`}
-          variant="tinted"
-          size="sm"
-          loading={unblock.isPending}
-          onPress={() => unblock.mutate(id, { onError: (error) => toast.error(errorMessage(error)) })}
-        />
-      }
-    />
+    <Card className="flex-row flex-wrap items-center rounded-row p-4">
+      <Text variant="strong" className="shrink grow basis-40">
+        {displayName}
+      </Text>
+      <Button
+        label="Unblock"
+        aria-label={`Unblock ${displayName}`}
+        variant="tinted"
+        size="sm"
+        loading={unblock.isPending}
+        onPress={() => unblock.mutate(id, { onError: (error) => toast.error(errorMessage(error)) })}
+      />
+    </Card>
   );
 }
 

@@ -1,0 +1,2 @@
+/** A phone's Modal needs no role. */
+export const MODAL_ROLE = {};
