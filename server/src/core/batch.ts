@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isOutage } from '../db/database';
 import type { Core } from './core';
 
@@ -19,8 +20,10 @@ export function batched<Request, Result>(
 ): (request: Request) => Promise<Result> {
   // With a database server, a second lane lets this process prepare one batch while the other commits.
   let freeLanes = engine === 'embedded' ? 1 : 2;
+  // The embedded engine stops this process while it works, so there it pays to wait for a fuller batch.
+  const gatherMs = engine === 'embedded' ? 25 : 0;
   const queue: Waiter<Request, Result>[] = [];
-  let scheduled = false;
+  let gathering = false;
 
   async function settle(waiters: Waiter<Request, Result>[]): Promise<void> {
     try {
@@ -38,23 +41,32 @@ export function batched<Request, Result>(
     }
   }
 
-  function schedule(): void {
-    if (scheduled || freeLanes === 0 || queue.length === 0) return;
-    scheduled = true;
-    setImmediate(() => {
-      scheduled = false;
-      freeLanes -= 1;
-      void settle(queue.splice(0, MOST_IN_A_BATCH)).then(() => {
-        freeLanes += 1;
-        schedule();
-      });
-      schedule();
-    });
+  // Node accepts one connection in each turn of its loop, so a batch waits for as long as each turn brings more.
+  async function gather(): Promise<void> {
+    const until = performance.now() + gatherMs;
+    let size;
+    do {
+      size = queue.length;
+      await nextTurn();
+    } while (queue.length > size && queue.length < MOST_IN_A_BATCH && performance.now() < until);
+  }
+
+  async function drain(): Promise<void> {
+    if (gathering || freeLanes === 0 || queue.length === 0) return;
+    gathering = true;
+    await gather();
+    gathering = false;
+    freeLanes -= 1;
+    const settling = settle(queue.splice(0, MOST_IN_A_BATCH));
+    void drain();
+    await settling;
+    freeLanes += 1;
+    void drain();
   }
 
   return (request) =>
     new Promise((resolve, reject) => {
       queue.push({ request, resolve, reject });
-      schedule();
+      void drain();
     });
 }
