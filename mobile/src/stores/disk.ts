@@ -29,6 +29,16 @@ async function removeKeys(keys: string[]) {
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }
 
+const readLedger = async () => parseJson(ledgerSchema, await AsyncStorage.getItem(LEDGER_KEY)) ?? [];
+
+/** The ledger's lines go too, since a key names its user. */
+async function removeFolder(prefix: string) {
+  await removeKeys(await keysUnder(prefix));
+  const ledger = await readLedger();
+  const kept = ledger.filter(([key]) => !key.startsWith(prefix));
+  if (kept.length < ledger.length) await AsyncStorage.setItem(LEDGER_KEY, JSON.stringify(kept));
+}
+
 async function writePrecious(key: string, text: string) {
   try {
     await AsyncStorage.setItem(key, text);
@@ -45,7 +55,7 @@ async function writeCache(key: string, text: string) {
     await AsyncStorage.removeItem(key);
     return false;
   }
-  const ledger = new Map(parseJson(ledgerSchema, await AsyncStorage.getItem(LEDGER_KEY)));
+  const ledger = new Map(await readLedger());
   ledger.delete(key);
   ledger.set(key, size);
   let total = [...ledger.values()].reduce((sum, each) => sum + each, 0);
@@ -74,7 +84,7 @@ export const disk = {
   write: (key: string, text: string) =>
     inTurn(() => (key.startsWith(CACHE_PREFIX) ? writeCache : writePrecious)(key, text), false),
   remove: (key: string) => inTurn(() => AsyncStorage.removeItem(key), undefined),
-  removeUnder: (prefix: string) => inTurn(async () => removeKeys(await keysUnder(prefix)), undefined),
+  removeUnder: (prefix: string) => inTurn(() => removeFolder(prefix), undefined),
 };
 
 export const folderOf = (storage: StorageClass, userId: string) => `mba/${storage}/${userId}/`;

@@ -16,6 +16,14 @@ it("keeps each user's records apart", async () => {
   expect([await notes.read('u1', 'a'), await notes.read('u10', 'a')]).toEqual([null, 'theirs']);
 });
 
+it('leaves no mention of a user whose caches are erased', async () => {
+  await pages.write('leaver', 'text');
+  await pages.write('stayer', 'text');
+  await eraseRecords('leaver', 'cache');
+  expect(JSON.stringify([...fakeStorage.items])).not.toContain('leaver');
+  expect(fakeStorage.items.get('mba/cache/ledger')).toContain('stayer');
+});
+
 it.each(['{"version":1,"da', '{"version":1,"data":7}', '{"version":2,"data":"newer"}'])(
   'reads %s as missing, and leaves it there',
   async (text) => {
