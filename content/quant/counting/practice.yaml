@@ -166,7 +166,7 @@
   difficulty: 3
   premium: true
   stem: |
-    Nine people queue in a random order for one ₹50 ticket each. Five of them have only a ₹50 note and four have only a ₹100 note. The clerk starts with a single ₹50 note. What is the probability that the clerk can give everyone change at once, without reordering the queue?
+    Nine people queue in a random order for one ₹50 ticket each. Five of them have only a ₹50 note and four have only a ₹100 note. The clerk starts with a single ₹50 note. What is the probability that the clerk has the change ready for each person who needs it, serving the queue in order?
   options: ['$\frac{13}{14}$', '$\frac{2}{7}$', '$\frac{1}{3}$', '$\frac{5}{7}$']
   answer: D
   explanation: |
