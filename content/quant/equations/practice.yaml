@@ -104,7 +104,7 @@
   options: ['4', '8', '10', '16']
   answer: B
   explanation: |
-    Put $t = x + 1$, which is positive; the expression becomes $t + \frac{16}{t}$. By the AM–GM inequality this is at least $2\sqrt{16} = 8$, reached at $t = 4$. The value 16 is the least value of the numerator alone, not of the fraction.
+    Put $t = x + 1$, which is positive; the expression becomes $t + \frac{16}{t}$. By the AM–GM inequality this is at least $2\sqrt{16} = 8$, reached at $t = 4$. The value 16 is the product of the two terms, not their least sum.
 
 - id: equations-practice-13
   difficulty: 2
