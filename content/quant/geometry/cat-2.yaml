@@ -23,7 +23,7 @@
 - id: geometry-cat-2-03
   difficulty: 2
   stem: |
-    A plane parallel to the base cuts a solid cone into a small cone and a frustum. Their curved surface areas are in the ratio 9 : 16. What is the ratio of the volume of the small cone to that of the frustum?
+    A plane parallel to the base cuts a solid cone into a small cone and a frustum. The curved surface areas of the small cone and the frustum are in the ratio 9 : 16. What is the ratio of the volume of the small cone to that of the frustum?
   options: ['27 : 98', '27 : 125', '27 : 37', '27 : 64']
   answer: A
   explanation: |

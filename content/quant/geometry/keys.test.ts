@@ -62,8 +62,8 @@ describe('practice', () => {
   });
 
   it('geometry-practice-08', () => {
-    const y = root((t) => distance([0, t], [15, 0]) - distance([0, t], [8, 23]));
-    expectKey('geometry-practice-08', distance([0, y], [15, 0]));
+    const y = root((t) => distance([0, t], [24, 0]) - distance([0, t], [15, 27]));
+    expectKey('geometry-practice-08', distance([0, y], [24, 0]));
   });
 
   it('geometry-practice-09', () => {

@@ -80,11 +80,11 @@
 - id: geometry-practice-08
   difficulty: 2
   stem: |
-    Two parallel chords of a circle are 30 cm and 16 cm long and 23 cm apart. What is the radius of the circle?
-  options: ['17 cm', '15 cm', '19 cm', '23 cm']
+    Two parallel chords of a circle are 48 cm and 30 cm long and 27 cm apart. What is the radius of the circle?
+  options: ['25 cm', '24 cm', '27.5 cm', '39 cm']
   answer: A
   explanation: |
-    Let the centre be $x$ cm from the longer chord, measured towards the shorter. Then $15^2 + x^2 = 8^2 + (23 - x)^2$, so $x = 8$ and the radius is 17 cm. Spotting the triple 8, 15, 17 with 8 + 15 = 23 is quicker. Placing the centre midway gives about 19 cm, but unequal chords are not equally far from the centre.
+    Let the centre be $x$ cm from the longer chord, measured towards the shorter. Then $24^2 + x^2 = 15^2 + (27 - x)^2$, so $x = 7$ and the radius is 25 cm. Spotting the triples 7, 24, 25 and 15, 20, 25, with 7 + 20 = 27, is quicker. Placing the centre midway gives about 27.5 cm, but unequal chords are not equally far from the centre.
 
 - id: geometry-practice-09
   difficulty: 2

@@ -80,7 +80,7 @@
 - id: geometry-topic-test-08
   difficulty: 2
   stem: |
-    A building 20 m tall and a tower stand on level ground. The angle of elevation of the top of the tower is 60° from the foot of the building and 30° from the point of its roof directly above. How tall is the tower?
+    A building 20 m tall and a tower stand on level ground. The angle of elevation of the top of the tower is 60° from the foot of the building and 30° from the top of the building, directly above that foot. How tall is the tower?
   options: ['30 m', '$10\sqrt{3}$ m', '$20\sqrt{3}$ m', '40 m']
   answer: A
   explanation: |
