@@ -46,7 +46,10 @@ describe('practice', () => {
       count(range(1, 210), (a) => gcd(a, 420 - a) === 14),
     ));
 
-  it('numbers-practice-10', () => expectKey('numbers-practice-10', String(43n ** 83n).slice(-2)));
+  it('numbers-practice-10', () => {
+    const fits = range(1, 1000).filter((n) => n % 21 === 3 * Math.floor(n / 21));
+    expectKey('numbers-practice-10', sum(fits));
+  });
 
   it('numbers-practice-11', () =>
     expectKey(

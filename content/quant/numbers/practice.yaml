@@ -82,11 +82,11 @@
 - id: numbers-practice-10
   difficulty: 2
   stem: |
-    What are the last two digits of $43^{83}$?
-  options: ['27', '07', '49', '43']
+    When a positive integer is divided by 21, the remainder is three times the quotient. What is the sum of all such integers?
+  options: ['441', '504', '672', '144']
   answer: B
   explanation: |
-    The square of 43 ends in 49, and the square of 49 ends in 01, so the last two digits repeat every four powers. As 83 leaves remainder 3, they match those of 49 × 43 = 2,107, namely 07. The ending 27 comes from cubing only the units digit.
+    With quotient $q$, the integer is $21q + 3q = 24q$. The remainder $3q$ must be less than 21, so $q$ runs from 1 to 6 and the sum is 24 × 21 = 504. The sum 672 allows $q = 7$, but a remainder cannot equal the divisor.
 
 - id: numbers-practice-11
   difficulty: 2
