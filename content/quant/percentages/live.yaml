@@ -49,7 +49,7 @@
 - id: percentages-live-07
   difficulty: 2
   stem: |
-    A moneylender quotes 20% a year for a one-year loan, but deducts that interest in advance and also withholds a fee of 5% of the loan. The borrower repays the full face value after a year. What rate does the borrower really pay on the money received?
+    A moneylender quotes 20% a year for a one-year loan, but deducts that interest in advance and also withholds a fee of 5% of the loan. The borrower repays the full face value after a year. Counting both the interest and the fee as the cost of the loan, what rate does the borrower pay on the money actually received?
   options: ['33.33%', '26.67%', '31.25%', '25%']
   answer: A
   explanation: |

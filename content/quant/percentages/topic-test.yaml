@@ -73,7 +73,7 @@
 - id: percentages-topic-test-10
   difficulty: 3
   stem: |
-    A dealer's scale shows 1 kg for every 1,100 g when he buys and for every 880 g when he sells. A tenth of the grain that he actually receives rots and is thrown away. What discount on his buying rate per kg can he offer customers and still gain 8% on the money that he paid?
+    A dealer's scale shows 1 kg for every 1,100 g when he buys and for every 880 g when he sells. A tenth of the grain that he actually receives rots and is thrown away. He pays and charges by the scale's reading. By what percentage can his selling rate be below his buying rate, per kg shown on the scale, if he is to gain exactly 8% on the money that he paid?
   options: ['4%', '13.6%', '4.5%', '2.8%']
   answer: A
   explanation: |

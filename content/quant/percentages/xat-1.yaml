@@ -17,7 +17,7 @@
 - id: percentages-xat-1-03
   difficulty: 2
   stem: |
-    A publisher spends ₹90,000 to set up a book and ₹110 to print each copy. The cover price is ₹400. On each copy sold, the bookseller keeps 35% of the cover price and the author gets 10% of it. If 2,000 copies are printed and unsold copies are worthless, what is the least number that must be sold for the publisher to gain at least 10% on the set-up and printing costs?
+    A publisher spends ₹90,000 to set up a book and ₹110 to print each copy. The cover price is ₹400. On each copy sold, the bookseller keeps 35% of the cover price and the author gets 10% of the cover price. If 2,000 copies are printed and unsold copies are worthless, what is the least number that must be sold for the publisher to gain at least 10% on the set-up and printing costs?
   options: ['1,410', '1,550', '1,312', '1,458']
   answer: B
   explanation: |
