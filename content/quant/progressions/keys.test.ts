@@ -26,10 +26,10 @@ describe('practice', () => {
   });
 
   it('progressions-practice-06', () => {
-    const total = (n) => 3 * n * n + 5 * n;
+    const total = (n) => 4 * n * n + 7 * n;
     expectKey(
       'progressions-practice-06',
-      `${only(range(1, 200).filter((n) => total(n) - total(n - 1) === 152))}th`,
+      `${only(range(1, 200).filter((n) => total(n) - total(n - 1) === 275))}th`,
     );
   });
 
@@ -95,8 +95,11 @@ describe('practice', () => {
   });
 
   it('progressions-practice-19', () => {
-    const answer = sum(range(1, 10).map((n) => n / (4 * n ** 4 + 1)));
-    expectKey('progressions-practice-19', answer);
+    const totals = ap(3, 5, 13).reduce(
+      (found, term) => [...found, term, ...found.map((total) => total + term)],
+      [],
+    );
+    expectKey('progressions-practice-19', new Set(totals).size);
   });
 
   it('progressions-practice-20', () => {
@@ -230,7 +233,7 @@ describe('xat-1', () => {
 
 describe('snap-1', () => {
   it('progressions-snap-1-01', () => {
-    const answer = sum(range(11, 20).map((n) => n * n));
+    const answer = sum(range(9, 24).map((n) => n * n));
     expectKey('progressions-snap-1-01', answer);
   });
 

@@ -41,11 +41,11 @@
 - id: progressions-practice-06
   difficulty: 2
   stem: |
-    For every $n$, the sum of the first $n$ terms of a sequence is $3n^2+5n$. Which term of the sequence equals 152?
-  options: ['24th', '25th', '19th', '26th']
+    For every $n$, the sum of the first $n$ terms of a sequence is $4n^2+7n$. Which term of the sequence equals 275?
+  options: ['33rd', '34th', '25th', '35th']
   answer: B
   explanation: |
-    The $n$th term is the sum to $n$ terms less the sum to $n-1$ terms, which is $6n+2$. This equals 152 at $n=25$. Stepping from the first term, 8, takes 24 steps of 6, but that reaches the 25th term and not the 24th.
+    The $n$th term is the sum to $n$ terms less the sum to $n-1$ terms, which is $8n+3$. This equals 275 at $n=34$. Stepping from the first term, 11, takes 33 steps of 8, but that reaches the 34th term and not the 33rd.
 - id: progressions-practice-07
   difficulty: 2
   stem: |
@@ -147,11 +147,11 @@
   difficulty: 3
   premium: true
   stem: |
-    What is the sum of $\frac{n}{4n^4+1}$ over the integers $n$ from 1 to 10?
-  options: ['$\frac{45}{181}$', '$\frac{55}{221}$', '$\frac{220}{221}$', '$\frac{110}{221}$']
+    One or more of the 13 terms of the progression 3, 8, 13, …, 63 are chosen, each at most once, and added up. How many different totals are possible?
+  options: ['377', '367', '427', '364']
   answer: B
   explanation: |
-    The denominator factorises as $(2n^2-2n+1)(2n^2+2n+1)$, and the factors differ by $4n$. So each term is a quarter of the difference of their reciprocals, and the larger factor for $n$ is the smaller factor for $n+1$. The sum collapses to $\frac14\left(1-\frac{1}{221}\right)=\frac{55}{221}$. $\frac{220}{221}$ drops the quarter, and $\frac{45}{181}$ stops at nine terms.
+    With $k$ terms, the total can take every value in steps of 5 from the sum of the $k$ smallest to the sum of the $k$ largest, which is $k(13-k)+1$ values. Adding these for $k$ from 1 to 13 gives 377. A total leaves the same remainder as $3k$ on division by 5, so two counts of terms can share a total only if they differ by 5 or 10. The ranges overlap for 3 and 8 terms (164 to 174), 4 and 9 terms (207 to 222), and 5 and 10 terms (255 to 265), repeating 3 + 4 + 3 = 10 totals and leaving 367. 377 counts those ten totals twice.
 - id: progressions-practice-20
   difficulty: 3
   stem: |

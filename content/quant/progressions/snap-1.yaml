@@ -1,11 +1,11 @@
 - id: progressions-snap-1-01
   difficulty: 1
   stem: |
-    What is the value of $11^2+12^2+\dots+20^2$?
-  options: ['2,485', '2,585', '2,364', '2,870']
+    What is the value of $9^2+10^2+\dots+24^2$?
+  options: ['4,696', '4,760', '4,615', '4,900']
   answer: A
   explanation: |
-    Using $\frac{n(n+1)(2n+1)}{6}$, the squares up to 20 total 2,870 and those up to 10 total 385. The difference is 2,485. 2,364 wrongly removes the square of 11 as well.
+    Using $\frac{n(n+1)(2n+1)}{6}$, the squares up to 24 total 4,900 and those up to 8 total 204. The difference is 4,696. 4,615 wrongly removes the square of 9 as well.
 - id: progressions-snap-1-02
   difficulty: 2
   stem: |
