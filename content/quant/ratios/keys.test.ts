@@ -53,8 +53,11 @@ describe('practice', () => {
   });
 
   it('ratios-practice-10', () => {
-    const answer = solve((x) => ((5 * x) / 7 + 4 / 9) / ((2 * x) / 7 + 5 / 9) - 3 / 2);
-    expectKey('ratios-practice-10', answer);
+    const brought = solveSystem(
+      ([a, b, c]) => [a / 3 + b / 4 + c / 5 - 9100, a - a / 3 - (b - b / 4), b - b / 4 - (c - c / 5)],
+      [1, 1, 1],
+    );
+    expectKey('ratios-practice-10', sum(brought));
   });
 
   it('ratios-practice-11', () => {

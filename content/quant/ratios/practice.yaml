@@ -73,11 +73,11 @@
 - id: ratios-practice-10
   difficulty: 2
   stem: |
-    Two jars hold milk and water in the ratios 5 : 2 and 4 : 5. In what ratio must their contents be mixed to get milk and water in the ratio 3 : 2?
-  options: ['7 : 9', '7 : 4', '49 : 36', '36 : 49']
+    At a book fair, Anu spends one-third of her money, Bala one-quarter of his and Chitra one-fifth of hers. They spend ₹9,100 in all and are left with equal amounts. How much did the three bring in all?
+  options: ['₹25,200', '₹36,400', '₹34,300', '₹27,300']
   answer: C
   explanation: |
-    Work with the fractions of milk: $\frac57$, $\frac49$ and the target $\frac35$. The gaps from the target are $\frac{4}{35}$ and $\frac{7}{45}$, and the quantities are in the inverse ratio, $\frac{7}{45}:\frac{4}{35}$, or 49 : 36. 36 : 49 forgets to invert the gaps.
+    Start from what is equal, and let each be left with 12 parts. They brought 18, 16 and 15 parts and spent 6, 4 and 3, so 13 parts are ₹9,100 and one part is ₹700. The 49 parts that they brought make ₹34,300. ₹25,200 is what they have left.
 - id: ratios-practice-11
   difficulty: 2
   stem: |

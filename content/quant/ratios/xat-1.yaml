@@ -17,7 +17,7 @@
 - id: ratios-xat-1-03
   difficulty: 2
   stem: |
-    Three colleagues share a cab from their office at ₹30 a km, and get off along one road after 9 km, 21 km and 30 km. One plan splits the fare for each stretch equally among those in the cab on that stretch. Another splits the whole fare in proportion to the distances that they travel. How much more does the last passenger pay under the first plan than under the second?
+    Three colleagues share a cab from their office at ₹30 a km, and get off along one road at 9 km, 21 km and 30 km from the office. One plan splits the fare for each stretch equally among those in the cab on that stretch. Another splits the whole fare in proportion to the distances that they travel. How much more does the last passenger pay under the first plan than under the second?
   options: ['₹90', '₹240', '₹45', '₹150']
   answer: A
   explanation: |
