@@ -89,11 +89,11 @@ describe('practice', () => {
   });
 
   it('speed-practice-16', () => {
-    const first = (t) => shuttle(3 * t, 90);
-    const second = (t) => 90 - shuttle(2 * t, 90);
+    const first = (t) => shuttle(5 * t, 140);
+    const second = (t) => 140 - shuttle(4 * t, 140);
     expectKey(
       'speed-practice-16',
-      range(1, 7200).filter((tenths) => near(first(tenths / 10), second(tenths / 10))).length,
+      range(1, 840 * 9).filter((ninths) => near(first(ninths / 9), second(ninths / 9))).length,
     );
   });
 

@@ -9,7 +9,7 @@
 - id: speed-live-02
   difficulty: 3
   stem: |
-    Ravi and Sana start 4.5 km apart and walk towards each other at 4 km/h and 5 km/h respectively. Ravi's dog starts with him and runs back and forth between them at 12 km/h until they meet. How far does the dog run in the direction in which Ravi is walking?
+    Ravi and Sana start 4.5 km apart and walk towards each other at 4 km/h and 5 km/h respectively. Ravi's dog starts with him and runs back and forth between them at 12 km/h until they meet. What is the total length of the dog's runs towards Sana, leaving out its runs back towards Ravi?
   options: ['6 km', '3 km', '4 km', '2 km']
   answer: C
   explanation: |

@@ -121,11 +121,11 @@
 - id: speed-practice-16
   difficulty: 3
   stem: |
-    Two swimmers start together from opposite ends of a pool and swim up and down without pausing. One takes 30 seconds for a length and the other 45 seconds. In the first 12 minutes, how many times are they level with each other, whether crossing, overtaking or touching a wall together?
-  options: ['20', '16', '28', '24']
+    Two swimmers start together from opposite ends of a pool and swim up and down at steady speeds without pausing. One takes 28 seconds for a length and the other 35 seconds. In the first 14 minutes, how many times are they level with each other, whether crossing, overtaking or touching a wall together?
+  options: ['27', '24', '33', '30']
   answer: A
   explanation: |
-    They meet head-on when their combined lengths are odd, at 18, 54, 90, 126, … seconds, which is 20 times in 720 seconds. They are level going the same way when the difference in their lengths is odd, at 90, 270, 450 and 630 seconds. These four moments are already in the first list, since both are then at a wall, so the answer is 20. 24 counts them twice.
+    In 840 seconds they swim 30 and 24 lengths. They meet head-on whenever their combined lengths are odd, from 1 to 53, which is 27 times. They are level going the same way when the difference in their lengths is odd, at 140, 420 and 700 seconds. These three moments are already in the first list, since both are then at a wall, so the answer is 27. 30 counts them twice.
 - id: speed-practice-17
   difficulty: 3
   premium: true
