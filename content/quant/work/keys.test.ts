@@ -176,7 +176,7 @@ describe('topic-test', () => {
   });
 
   it('work-topic-test-06', () => {
-    const answer = solve((days) => together(days, 2 * (25 - days / 2)) - 12, 1, 25);
+    const answer = solve((days) => together(days, 2 * (50 - days / 2)) - 21, 1, 50);
     expectKey('work-topic-test-06', answer);
   });
 
@@ -264,10 +264,10 @@ describe('xat-1', () => {
 
   it('work-xat-1-02', () => {
     const [flow] = solveSystem(
-      ([f, block]) => [3 * f - 20 * (1 - block), 21 * f - (50 - 20 * block)],
+      ([f, block]) => [7 * f - 24 * (1 - block), 34 * f - (60 - 24 * block)],
       [1, 0.5],
     );
-    expectKey('work-xat-1-02', 50 / flow);
+    expectKey('work-xat-1-02', 60 / flow);
   });
 });
 

@@ -65,7 +65,7 @@
 - id: work-practice-09
   difficulty: 2
   stem: |
-    A relief camp has food for 300 people for 40 days. After 10 days, 100 more people arrive and everyone's daily ration is cut by 10%. For how many more days will the food last?
+    A relief camp has food for 300 people for 40 days. After 10 days, 100 more people arrive and everyone's daily ration is cut by 10%. For how many days after their arrival will the food last?
   options: ['22.5 days', '24.75 days', '25 days', '35 days']
   answer: C
   explanation: |

@@ -41,11 +41,11 @@
 - id: work-topic-test-06
   difficulty: 2
   stem: |
-    Two weavers working together can make a carpet in 12 days. If one makes half of it and the other then makes the rest, it takes 25 days. How long does the faster weaver take to make a whole carpet alone?
-  options: ['20 days', '10 days', '24 days', '30 days']
+    Two weavers working together can make a carpet in 21 days. If one makes half of it and the other then makes the rest, it takes 50 days. How long does the faster weaver take to make a whole carpet alone?
+  options: ['30 days', '15 days', '42 days', '70 days']
   answer: A
   explanation: |
-    If their times are $a$ and $b$, then $a+b=50$ and $\frac{ab}{a+b}=12$, so $ab=600$. The times are 20 and 30 days, and the faster takes 20. 10 days is her time for half the carpet.
+    If their times are $a$ and $b$, then $a+b=100$ and $\frac{ab}{a+b}=21$, so $ab=2100$. The times are 30 and 70 days, and the faster takes 30. 15 days is her time for half the carpet.
 - id: work-topic-test-07
   difficulty: 2
   stem: |

@@ -9,8 +9,8 @@
 - id: work-xat-1-02
   difficulty: 2
   stem: |
-    A solid iron cuboid block 20 cm high stands on the floor of an empty rectangular tank 50 cm deep. A steady tap brings the water level to the top of the block in 3 minutes, and fills the tank in a further 18 minutes. How long would the tap take to fill the tank without the block?
-  options: ['30 minutes', '21 minutes', '45 minutes', '24 minutes']
+    A solid iron cuboid block 24 cm high stands on the floor of an empty rectangular tank 60 cm deep. A steady tap brings the water level to the top of the block in 7 minutes, and fills the tank in a further 27 minutes. How long would the tap take to fill the tank without the block?
+  options: ['45 minutes', '34 minutes', '67.5 minutes', '41 minutes']
   answer: A
   explanation: |
-    Above the block the water covers the whole cross-section, and it rises 30 cm in 18 minutes. Without the block all 50 cm would fill at that pace, in 30 minutes. 21 minutes ignores the space that the block takes up.
+    Above the block the water covers the whole cross-section, and it rises 36 cm in 27 minutes. Without the block all 60 cm would fill at that pace, in 45 minutes. 34 minutes ignores the space that the block takes up.
