@@ -61,7 +61,7 @@ async function buildServer(): Promise<void> {
     format: 'esm',
     target: 'node20',
     // The package's own dependencies: these load WebAssembly or native code from their folders.
-    external: ['@electric-sql/pglite', 'sharp'],
+    external: ['@electric-sql/pglite', 'fs-native-extensions', 'sharp'],
     banner: {
       js: "#!/usr/bin/env node\nimport { createRequire as requireFrom } from 'node:module';\nconst require = requireFrom(import.meta.url);",
     },

@@ -66,3 +66,6 @@ export function isOutage(error: unknown): boolean {
 export function* chunksOf<Row>(rows: Row[], size = 500): Generator<Row[]> {
   for (let from = 0; from < rows.length; from += size) yield rows.slice(from, from + size);
 }
+
+/** The file system refused a path, or a read or write of one. */
+export const isFileError = (error: unknown): boolean => error instanceof Error && 'syscall' in error;

@@ -34,13 +34,9 @@ it('refuses a folder that is in use', async () => {
   );
 });
 
-it('takes over the lock that a crash left', async () => {
-  const crashed = await emptyDataDir();
-  fs.mkdirSync(join(crashed, 'lock'));
-  const reopened = await openEmbedded(crashed);
-  expect(await rowsOf(reopened.db, sql`select count(*) as one`)).toEqual([{ one: 1 }]);
-  await reopened.close();
-  fs.rmSync(crashed, { recursive: true });
+it('still refuses it once somebody has deleted the lock file', async () => {
+  fs.rmSync(join(dataDir, 'in-use'));
+  await expect(openEmbedded(dataDir)).rejects.toThrow('is in use by another mba-prep');
 });
 
 it('keeps a busy table from growing, and checkpoints, in its scheduled upkeep', async () => {
