@@ -9,6 +9,7 @@ import type { Core } from '../core/core';
 import { doneAfter, type Route, route } from '../core/feature';
 import { serveApi } from './api';
 import { acceptBodies } from './bodies';
+import { drainOnClose } from './draining';
 import { sendError } from './errors';
 import { serveSite } from './sites';
 import { serveSockets } from './sockets';
@@ -37,6 +38,7 @@ export async function httpServer(
     requestTimeout: 120_000,
     frameworkErrors: sendError,
   });
+  drainOnClose(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((_request, reply) =>
     reply.code(404).send({ message: 'There is nothing at this address.' }),
