@@ -23,6 +23,7 @@ function explain(error: FastifyError): [status: number, message: string] {
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     return [413, `A request can be at most ${megabytes(LIMITS.requestBytes)}.`];
   }
+  if (error.code === 'FST_ERR_BAD_URL') return [400, 'This address holds a % escape that cannot be read.'];
   if (error.statusCode && error.statusCode < 500) return [error.statusCode, error.message];
   if (errorCode(error) === FOREIGN_KEY_VIOLATION) return [409, 'Something that this needs has been deleted.'];
   if (isOutage(error)) return [503, 'The server is busy or restarting. Try again in a moment.'];
