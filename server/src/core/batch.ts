@@ -9,6 +9,7 @@ interface Waiter<Request, Result> {
 }
 
 const MOST_IN_A_BATCH = 250;
+const LONGEST_GATHERING_MS = 50;
 
 /**
  * Group commit: requests that arrive while the database is busy go to it together, in the order of arrival.
@@ -20,8 +21,6 @@ export function batched<Request, Result>(
 ): (request: Request) => Promise<Result> {
   // With a database server, a second lane lets this process prepare one batch while the other commits.
   let freeLanes = engine === 'embedded' ? 1 : 2;
-  // The embedded engine stops this process while it works, so there it pays to wait for a fuller batch.
-  const gatherMs = engine === 'embedded' ? 25 : 0;
   const queue: Waiter<Request, Result>[] = [];
   let gathering = false;
 
@@ -41,14 +40,18 @@ export function batched<Request, Result>(
     }
   }
 
-  // Node accepts one connection in each turn of its loop, so a batch waits for as long as each turn brings more.
+  // A batch waits while each turn of the event loop brings more requests. On the embedded engine, which stops
+  // this process while it works, that makes fuller batches. In a burst it lets the waiting connections in:
+  // Node accepts one a turn, and those that overflow the backlog try again only after many seconds.
   async function gather(): Promise<void> {
-    const until = performance.now() + gatherMs;
-    let size;
-    do {
-      size = queue.length;
+    const until = performance.now() + LONGEST_GATHERING_MS;
+    const worthWaiting = () => engine === 'embedded' || queue.length >= MOST_IN_A_BATCH;
+    for (let quietTurns = 0; quietTurns < 2;) {
+      const size = queue.length;
       await nextTurn();
-    } while (queue.length > size && queue.length < MOST_IN_A_BATCH && performance.now() < until);
+      quietTurns = queue.length > size ? 0 : quietTurns + 1;
+      if (!worthWaiting() || performance.now() > until) return;
+    }
   }
 
   async function drain(): Promise<void> {
