@@ -25,7 +25,9 @@ export function DailyFourCard() {
           </Text>
         </View>
         <Text variant="heading">Today’s four free questions</Text>
-        <Text variant="hint">{[...topics].join(' · ') || 'With solutions, free to all until midnight.'}</Text>
+        <Text variant="hint" numberOfLines={2}>
+          {[...topics].join(' · ') || 'With solutions, free to all until midnight.'}
+        </Text>
       </View>
       <Icon icon={ChevronRight} colour="brand" />
     </Card>

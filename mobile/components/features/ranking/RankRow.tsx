@@ -34,7 +34,7 @@ export function RankRow({ entry, onPress }: { entry: RankEntry; onPress: () => v
       </View>
       {!userId && <Icon icon={Lock} colour="secondary" size={18} />}
       <View className="flex-1">
-        <Text variant="strong" className={cn(!userId && 'text-secondary')}>
+        <Text variant="strong" maxFontSizeMultiplier={1.75} className={cn(!userId && 'text-secondary')}>
           {displayName}
         </Text>
         {isMe && <Text className="font-semibold text-xs text-brand">You</Text>}

@@ -24,7 +24,8 @@ function Patterns({ comparison, period }: { comparison: Comparison; period: Peri
     ? `#${groupDigits(standing.rank)} · ${pointsInWords(standing.points)}`
     : 'Not ranked yet';
   return (
-    <>
+    // It holds no control, so it takes the focus itself for a keyboard to scroll it.
+    <View role="region" aria-label="Study pattern" tabIndex={0} className="gap-4">
       <View className="flex-row items-center gap-4">
         <Avatar name={displayName} size={56} ringed />
         <View className="flex-1">
@@ -63,7 +64,7 @@ function Patterns({ comparison, period }: { comparison: Comparison; period: Peri
         Questions per day counts active days only. A session ends after a break of more than{' '}
         {LONGEST_GAP_IN_A_SESSION / MINUTE} minutes.
       </Text>
-    </>
+    </View>
   );
 }
 
