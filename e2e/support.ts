@@ -74,3 +74,6 @@ export async function expectAccessible(page: Page): Promise<void> {
     [],
   );
 }
+
+export const press = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).click();

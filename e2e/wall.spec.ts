@@ -1,10 +1,9 @@
-import { createPost, reportPost } from '@mba/domain/api/wall';
+import { createPost, createReply, listPosts, reportPost } from '@mba/domain/api/wall';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { expect, expectAccessible, test } from './support';
+import { expect, expectAccessible, press, test } from './support';
 
 const WITHIN_5_S = { timeout: 5000 };
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
 const card = (page: Page, text: string) => page.getByRole('article').filter({ hasText: text, visible: true });
 
 test('Acceptance check 9: Wall post', async ({ page, otherPage, openApp }) => {
@@ -97,4 +96,47 @@ test('the third report hides a post until an admin restores it', async ({
   await press(otherPage, 'Withdraw from author@example.com');
   await press(otherPage, 'Withdraw the role');
   await expect(otherPage.getByText('No experts yet')).toBeVisible();
+});
+
+test('a post edited after its reply was lost is not doubled', async ({ page, openApp }) => {
+  const user = await openApp('compose');
+  await page.route('**/wall', (route) => route.fetch().then(() => route.abort()), { times: 2 });
+  await page.getByLabel('Your post').fill('Is 91 a prim?');
+  await press(page, 'Post');
+  await expect(page.getByText(/Your text is saved/)).toBeVisible();
+  await page.getByLabel('Your post').fill('Is 91 a prime?');
+  await page.reload();
+  await press(page, 'Post');
+  await press(page, 'Replace it');
+  await expect(page.getByText('Posted to the wall')).toBeVisible();
+  const { items } = await user.call(listPosts);
+  expect(items.filter(({ kind }) => kind === 'USER')).toMatchObject([{ text: 'Is 91 a prime?' }]);
+});
+
+test('a blocked author leaves the feed and the threads, until unblocked in Settings', async ({
+  page,
+  openApp,
+  server,
+}) => {
+  const seller = await server.signIn(undefined, { displayName: 'Notes seller' });
+  const params = await (await server.signIn()).call(createPost, { body: { text: 'A real doubt' } });
+  await seller.call(createPost, { body: { text: 'Buy my notes' } });
+  await seller.call(createReply, { params, body: { text: 'My notes have it' } });
+  await openApp('wall');
+  await press(page, '1 reply');
+  await press(page, 'Options for Notes seller’s reply');
+  await press(page, 'Block Notes seller');
+  await press(page, 'Block');
+  await expect(page.getByText('No replies yet')).toBeVisible();
+  await press(page, 'Back');
+  await expect(card(page, 'A real doubt')).toBeVisible();
+  await expect(card(page, 'Buy my notes')).toBeHidden();
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await press(page, 'Blocked authors');
+  await press(page, 'Unblock Notes seller');
+  await expect(page.getByText('Nobody is blocked')).toBeVisible();
+  await press(page, 'Back');
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await expect(card(page, 'Buy my notes')).toBeVisible();
 });
