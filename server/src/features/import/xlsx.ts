@@ -44,13 +44,15 @@ function fillMerges(grid: unknown[][], looks: SheetLooks): void {
   for (const range of looks.merges) {
     const [first = '', last = first] = range.split(':');
     const { column, row: top } = placeOf(first);
-    for (const cells of grid.slice(top, placeOf(last).row)) {
-      if (++filled > IMPORT_LIMITS.rows * IMPORT_LIMITS.columns) throw unreadable();
-      if (cells.some((cell) => cell !== null)) cells[column] = grid[top - 1]?.[column] ?? null;
-    }
     const fault = looks.faults.get(first);
-    for (let row = top + 1; fault && row <= Math.min(placeOf(last).row, grid.length); row++)
-      looks.faults.set(columnName(column) + row, fault);
+    grid.slice(top, placeOf(last).row).forEach((cells, below) => {
+      if (++filled > IMPORT_LIMITS.rows * IMPORT_LIMITS.columns) throw unreadable();
+      if (cells.every((cell) => cell === null)) return;
+      const address = columnName(column) + (top + 1 + below);
+      cells[column] = grid[top - 1]?.[column] ?? null;
+      if (looks.formats.has(first)) looks.formats.set(address, looks.formats.get(first));
+      if (fault) looks.faults.set(address, fault);
+    });
   }
 }
 

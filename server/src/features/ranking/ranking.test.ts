@@ -5,9 +5,13 @@ import { deleteMe } from '@mba/domain/api/deletion';
 import { answerPractice } from '@mba/domain/api/practice';
 import { getRanking, getStudyPattern } from '@mba/domain/api/ranking';
 import { HOUR, MINUTE, parseIndianTime } from '@mba/domain/india-time';
+import { eq, sql } from 'drizzle-orm';
 import { afterEach, beforeEach, expect, test } from 'vitest';
+import { rankingRuns } from '../../db/schema/ranking';
+import { tests } from '../../db/schema/tests';
 import { addQuestions, addTest, submitChoices, takeTest } from '../../testing/papers';
 import { startServer } from '../../testing/server';
+import { advanceRun } from './recompute';
 
 let server;
 beforeEach(async () => void (server = await startServer()));
@@ -81,4 +85,59 @@ test('a gap of 30 minutes continues a session, and a longer one ends it', async 
     sectionMix: { QUANT: 80, DILR: 20, VERBAL: 0 },
     testsTaken: 1,
   });
+});
+
+test('a repeated live paper earns no points', async () => {
+  const user = await server.signIn();
+  for (const [repeated, right] of [
+    [false, 1],
+    [true, 5],
+  ]) {
+    const { id } = await addTest(server, { kind: 'LIVE' });
+    await server.core.db.update(tests).set({ repeated }).where(eq(tests.id, id));
+    await takeTest(server, user, id, right);
+    server.clock.advance(2 * HOUR);
+    await server.runJobs();
+  }
+  expect(await server.core.db.$count(tests, eq(tests.published, true))).toBe(2);
+  await recompute();
+  expect([await places(user), await places(user, 'ALL')]).toEqual(['1,3', '1,3']);
+});
+
+/** Takers who scored 1, 2, 3 and so on. */
+const addCrowd = (testId, size) =>
+  server.core.db.execute(sql`
+    with crowd as (select gen_random_uuid() as id, n from generate_series(1, ${size}::integer) n),
+      added as (insert into users (id, display_name, created_at) select id, 'Aspirant ' || n, 0 from crowd)
+    insert into attempts (id, user_id, test_id, number, started_at, deadline, score)
+    select id, id, ${testId}, 1, ${server.core.now()}::bigint, ${server.core.now()}::bigint, n from crowd`);
+
+test('a run of several slices counts everybody once, and gives an own place below the top 100', async () => {
+  const [{ id }, user] = [await addTest(server), await server.signIn()];
+  await takeTest(server, user, id, 2);
+  await addCrowd(id, 400);
+  await recompute();
+  const { items, me, ranked } = await read(user);
+  expect(items.map(({ rank, points }) => [rank, points])).toEqual(
+    Array.from({ length: 100 }, (_, place) => [place + 1, 400 - place]),
+  );
+  expect({ me, ranked }).toEqual({ me: { rank: 395, points: 6 }, ranked: 401 });
+});
+
+test('a run that was cut short stays unseen, and is continued after a restart', async () => {
+  const [{ id }, user] = [await addTest(server), await server.signIn()];
+  await takeTest(server, user, id, 2);
+  await recompute();
+  await addCrowd(id, 150);
+  const [{ weekStart, startedAt, doneThrough }] = await server.core.db.select().from(rankingRuns);
+  const [run] = await server.core.db
+    .insert(rankingRuns)
+    .values({ weekStart, startedAt, doneThrough })
+    .returning();
+  expect(await server.core.transaction((tx) => advanceRun(tx, run.id, 60))).toBe(true);
+  expect(await places(user)).toBe('1,6');
+  await server.restart();
+  await recompute();
+  expect(await read(user)).toMatchObject({ me: { rank: 145, points: 6 }, ranked: 151 });
+  expect(await server.core.db.select().from(rankingRuns)).toMatchObject([{ id: run.id, finished: true }]);
 });
