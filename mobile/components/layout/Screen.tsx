@@ -1,5 +1,5 @@
 import { use, useState, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from '@/src/lib/cn';
 import { useColours } from '@/src/lib/theme';
@@ -63,6 +63,8 @@ export function Screen({
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            // A browser's keyboard needs somewhere to stop before it can scroll a page that has no control.
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={{ flexGrow: 1 }}

@@ -65,8 +65,16 @@ export const navigationRef = createNavigationContainerRef<Routes>();
 export const useAppNavigation = () => useNavigation<AppNavigation>();
 
 /** Closes every pushed screen and shows one of Home's tabs. */
-export const goHome = (navigation: Pick<AppNavigation, 'navigate'>, screen: keyof HomeRoutes) =>
-  navigation.navigate('Tabs', { screen: 'Home', params: { screen } }, { pop: true });
+export const goHome = (
+  navigation: Pick<AppNavigation, 'navigate'>,
+  screen: keyof HomeRoutes,
+  params?: HomeRoutes['Tests'],
+) =>
+  navigation.navigate(
+    'Tabs',
+    { screen: 'Home', params: screen === 'Tests' && params ? { screen, params } : { screen } },
+    { pop: true },
+  );
 
 /** Opens `tests/42` or `mbaprep://tests/42` over the present screen. False if the link names no screen. */
 export function openLink(link: string): boolean {

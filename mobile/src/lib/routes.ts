@@ -1,10 +1,10 @@
-import type { Section } from '@mba/domain/exams';
+import type { Section, TestKind } from '@mba/domain/exams';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type HomeRoutes = {
   Practice: undefined;
-  Tests: undefined;
+  Tests: { kind: TestKind } | undefined;
   Wall: undefined;
   Tracker: undefined;
   Ranking: undefined;

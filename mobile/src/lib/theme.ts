@@ -1,7 +1,14 @@
 import { colours, type Colours, type Scheme } from '@mba/domain/look';
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
+import { create } from 'zustand';
 
-export const useScheme = (): Scheme => (useColorScheme() === 'dark' ? 'dark' : 'light');
+const asScheme = (name: unknown): Scheme => (name === 'dark' ? 'dark' : 'light');
+
+// Not useColorScheme: on the web it reads the media query at every render, and Chromium then drops the change event.
+const useAppearance = create(() => ({ scheme: asScheme(Appearance.getColorScheme()) }));
+Appearance.addChangeListener(({ colorScheme }) => useAppearance.setState({ scheme: asScheme(colorScheme) }));
+
+export const useScheme = (): Scheme => useAppearance(({ scheme }) => scheme);
 
 /** The tokens as values, for what takes no class name: icons, SVG, gradients. */
 export const useColours = (): Colours => colours[useScheme()];

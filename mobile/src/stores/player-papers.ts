@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { create } from 'zustand';
 import { parseJson } from '@/src/lib/json';
 import { files } from '@/src/platform/files';
-import { http } from '@/src/services/api';
+import { downloadImage } from '@/src/services/image-download';
 
 export type Paper = z.infer<typeof paperSchema>;
 
@@ -12,8 +12,6 @@ export interface OpenPaper {
   /** Data URLs, by the server's path. */
   images: Record<string, string>;
 }
-
-const IMAGE_TIMEOUT_MS = 60_000;
 
 /** By attempt id. On the disk a paper and its images are files, since they can outgrow AsyncStorage. */
 export const usePapers = create<Record<string, OpenPaper>>(() => ({}));
@@ -27,17 +25,6 @@ const imagePathsOf = ({ questions, sets }: Paper) =>
       [sets.find(({ id }) => id === setId)?.imageUrl, imageUrl].filter((path) => typeof path === 'string'),
     ),
   );
-
-async function download(path: string): Promise<string | null> {
-  const { status, data } = await http.get<Blob>(path, { responseType: 'blob', timeout: IMAGE_TIMEOUT_MS });
-  // A Wi-Fi login page also answers 200.
-  if (status !== 200 || !data.type.startsWith('image/')) return null;
-  return new Promise((resolve) => {
-    const reader = new FileReader();
-    reader.onloadend = () => resolve(reader.result as string | null);
-    reader.readAsDataURL(data);
-  });
-}
 
 async function gather(userId: string, id: string, { paper, images }: OpenPaper) {
   const missing = [...imagePathsOf(paper)].filter((path) => !images[path]);
@@ -55,7 +42,7 @@ async function gather(userId: string, id: string, { paper, images }: OpenPaper) 
   }
   // One at a time and in the paper's order, so that a weak connection still has room for the answers.
   for (const path of absent) {
-    const image = await download(path).catch(ignore);
+    const image = await downloadImage(path).catch(ignore);
     if (!usePapers.getState()[id]) return;
     if (!image) continue;
     show(path, image);

@@ -2,12 +2,11 @@ import type { PracticeQuestions } from '@mba/domain/api/practice';
 import { useQueries } from '@tanstack/react-query';
 import { z } from 'zod';
 import { files } from '@/src/platform/files';
-import { http } from '@/src/services/api';
+import { downloadImage } from '@/src/services/image-download';
 import { defineRecord } from './records';
 import { useUser } from './session';
 
 export const IMAGES_KEPT = 60;
-const TIMEOUT_MS = 60_000;
 
 /** The paths of the images on the disk, oldest first. Precious, or their files could never be removed. */
 const keptPaths = defineRecord({
@@ -29,13 +28,7 @@ async function keep(userId: string, path: string, image: string) {
 async function imageAt(userId: string, path: string): Promise<string> {
   const kept = await files.read(`${folderOf(userId, path)}/image`).catch(() => null);
   if (kept) return kept;
-  const { data } = await http.get<Blob>(path, { responseType: 'blob', timeout: TIMEOUT_MS });
-  if (!data.type.startsWith('image/')) throw new Error('The reply is not an image.');
-  const reader = new FileReader();
-  await new Promise((resolve, reject) =>
-    Object.assign(reader, { onload: resolve, onerror: reject }).readAsDataURL(data),
-  );
-  const image = String(reader.result);
+  const image = await downloadImage(path);
   // With no room on the disk, the image still shows for now.
   writing = writing.then(() => keep(userId, path, image)).catch(() => undefined);
   return image;

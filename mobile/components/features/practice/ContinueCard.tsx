@@ -28,7 +28,7 @@ export function ContinueCard({ topics }: { topics: Topic[] }) {
         <Text variant="label" className="text-on-fill">
           Continue
         </Text>
-        <Text variant="heading" className="text-on-fill">
+        <Text variant="heading" maxFontSizeMultiplier={1.4} className="text-on-fill">
           {topic.name}
         </Text>
         <Text className="text-sm text-on-fill">{`${SECTION_NAMES[topic.section]} · ${doneText(topic)}`}</Text>

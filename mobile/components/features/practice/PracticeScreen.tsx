@@ -53,10 +53,11 @@ function NotebookRow({ notebook }: { notebook?: Notebook }) {
       icon={NotebookPen}
       tone="warning"
       title="Mistake notebook"
-      hint={due > 0 ? 'Ready to revise' : resting}
-      trailing={due > 0 ? <Badge tone="warning" label={`${due} due`} className="self-center" /> : undefined}
+      hint={due > 0 ? undefined : resting}
       onPress={() => navigation.navigate('Notebook')}
-    />
+    >
+      {due > 0 && <Badge tone="warning" label={`${due} due`} />}
+    </Row>
   );
 }
 

@@ -6,6 +6,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Figure } from '@/components/features/tests/Figure';
 import { Screen } from '@/components/layout';
 import { Banner, Button, Card, Icon, Text, TONES, Touchable } from '@/components/ui';
 import { cn } from '@/src/lib/cn';
@@ -24,15 +25,6 @@ const VERDICTS = {
   skipped: { icon: Minus, tone: TONES.neutral },
   locked: { icon: Lock, tone: TONES.warning },
 };
-
-function Figure({ label, value }: { label: string; value: string }) {
-  return (
-    <View accessible className="grow items-center">
-      <Text variant="heading">{value}</Text>
-      <Text variant="caption">{label}</Text>
-    </View>
-  );
-}
 
 function Questions({ sitting: { list, outcomes, goTo } }: { sitting: SittingState }) {
   return (

@@ -19,7 +19,9 @@ export const DoneBar = ({ name, done, total, className }: Progress & { name: str
 export function TopicRow({ topic }: { topic: Topic }) {
   const navigation = useAppNavigation();
   const { id: topicId, name, accuracy } = topic;
-  const figures = [doneText(topic), ...(accuracy === null ? [] : [`${formatAccuracy(accuracy)} accuracy`])];
+  // Accuracy counts tests too, which would puzzle beside "0/20 done".
+  const measure = topic.done > 0 ? 'accuracy' : 'in tests';
+  const figures = [doneText(topic), ...(accuracy === null ? [] : [`${formatAccuracy(accuracy)} ${measure}`])];
   return (
     <Row
       title={name}

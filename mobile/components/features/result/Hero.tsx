@@ -1,5 +1,6 @@
 import { formatPercentile } from '@mba/domain/percentile';
-import { useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { clockText, marksText, rankText } from '@/components/features/tests/wording';
 import { BrandFill, Text } from '@/components/ui';
@@ -8,13 +9,15 @@ import { useColours } from '@/src/lib/theme';
 import type { Result } from '@/src/services/results';
 import { totalsOf } from './totals';
 
-const RING = { size: 120, stroke: 10 };
+const RING = { size: 120, stroke: 10, textHeight: 52 };
 const RADIUS = (RING.size - RING.stroke) / 2;
 const ROUND = 2 * Math.PI * RADIUS;
 
 function ScoreRing({ score, maxScore }: { score: number; maxScore: number }) {
   const { onFill } = useColours();
-  const size = RING.size * Math.min(Math.max(useWindowDimensions().fontScale, 1), 2);
+  // The ring grows with its text, which at large sizes sends the percentile below it.
+  const [textHeight, setTextHeight] = useState(0);
+  const size = RING.size * Math.max(1, textHeight / RING.textHeight);
   const centre = RING.size / 2;
   const circle = {
     cx: centre,
@@ -45,10 +48,14 @@ function ScoreRing({ score, maxScore }: { score: number; maxScore: number }) {
           )}
         </Svg>
       </View>
-      <Text variant="display" className="text-on-fill">
-        {marksText(score)}
-      </Text>
-      <Text className="-mt-1 font-semibold text-xs text-on-fill">out of {maxScore}</Text>
+      <View className="items-center" onLayout={({ nativeEvent }) => setTextHeight(nativeEvent.layout.height)}>
+        <Text variant="display" numberOfLines={1} className="text-on-fill">
+          {marksText(score)}
+        </Text>
+        <Text numberOfLines={1} className="-mt-1 font-semibold text-xs text-on-fill">
+          out of {maxScore}
+        </Text>
+      </View>
     </View>
   );
 }

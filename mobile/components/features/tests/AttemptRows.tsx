@@ -29,7 +29,7 @@ export function AttemptRows({ attempts, currentId, onOpen }: AttemptRowsProps) {
           <Row
             key={id}
             title={title}
-            hint={hint}
+            hint={hint.replace(' · ', '\n')}
             aria-label={`${title}, score ${marksText(score)}, ${hint}`}
             onPress={current ? undefined : () => onOpen(id)}
             className={cn(current && 'border-brand')}

@@ -22,7 +22,7 @@ function Lobby({ test }: { test: Test }) {
   return (
     <>
       <View className="gap-2">
-        <Text variant="title" role="heading" className="text-3xl">
+        <Text variant="title" role="heading" maxFontSizeMultiplier={1.5} className="text-3xl">
           {test.title}
         </Text>
         <View className="flex-row flex-wrap gap-2">
@@ -53,12 +53,9 @@ function Lobby({ test }: { test: Test }) {
           />
         </>
       )}
-      {/* A keyboard needs somewhere to stop before it can scroll the page. */}
-      <View role="region" aria-label="About this test" tabIndex={0} className="gap-4">
-        <Marking test={test} />
-        <SectionTimes test={test} />
-        <Rules test={test} />
-      </View>
+      <Marking test={test} />
+      <SectionTimes test={test} />
+      <Rules test={test} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Screen, useListPadding } from '@/components/layout';
 import { Button, Chip, EmptyState, QueryState, Segmented, Text } from '@/components/ui';
+import type { HomeRoutes } from '@/src/lib/routes';
 import { useNow } from '@/src/services/server-clock';
 import { useTests } from '@/src/services/tests';
 import { groupedRows } from './grouping';
@@ -39,8 +40,11 @@ function ExamFilter({ exam, onChange }: { exam?: MockExam; onChange: (exam?: Moc
   );
 }
 
-export function TestsScreen() {
-  const [kind, setKind] = useState<TestKind>('LIVE');
+/** A link's choice of segment holds until the user makes their own. */
+export function TestsScreen({ asked }: { asked?: HomeRoutes['Tests'] }) {
+  const [picked, setPicked] = useState<{ kind: TestKind; over: typeof asked }>();
+  const wanted = picked && picked.over === asked ? picked.kind : asked?.kind;
+  const kind = KINDS.find(({ value }) => value === wanted)?.value ?? 'LIVE';
   const [exam, setExam] = useState<MockExam>();
   const [refreshing, setRefreshing] = useState(false);
   const now = useNow(MINUTE);
@@ -72,7 +76,12 @@ export function TestsScreen() {
         onRefresh={refresh}
         ListHeaderComponent={
           <View className="gap-3 pb-2">
-            <Segmented label="Kind of test" options={KINDS} value={kind} onChange={setKind} />
+            <Segmented
+              label="Kind of test"
+              options={KINDS}
+              value={kind}
+              onChange={(next) => setPicked({ kind: next, over: asked })}
+            />
             {kind === 'GRAND' && <ExamFilter exam={exam} onChange={setExam} />}
           </View>
         }

@@ -68,7 +68,7 @@ export function LiveTracker() {
       icon={ChartLine}
       title="No live tests yet"
       hint="Take the daily live test, and your score and percentile will be drawn here day by day."
-      action={{ label: 'Go to tests', onPress: () => goHome(navigation, 'Tests') }}
+      action={{ label: 'See live tests', onPress: () => goHome(navigation, 'Tests', { kind: 'LIVE' }) }}
     />
   );
   return (

@@ -20,8 +20,8 @@ function TopicBar({ stat }: { stat: TopicStat }) {
       onPress={() => navigation.navigate('PracticeTopic', { topicId })}
       className="gap-2 rounded-row p-4"
     >
-      <View className="flex-row items-center gap-2">
-        <Text variant="strong" className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="strong" className="shrink">
           {name}
         </Text>
         {weak && <WeakBadge />}
@@ -65,7 +65,7 @@ export function TopicTracker() {
       icon={ChartBar}
       title="No attempts yet — start a topic test"
       hint="Your accuracy in each topic will show here, from practice and tests."
-      action={{ label: 'Go to tests', onPress: () => goHome(navigation, 'Tests') }}
+      action={{ label: 'See topic tests', onPress: () => goHome(navigation, 'Tests', { kind: 'TOPIC' }) }}
     />
   );
   return (
