@@ -1,24 +1,12 @@
 import { signOut } from '@mba/domain/api/account';
-import { getAttempt, startAttempt } from '@mba/domain/api/attempts';
+import { getTest } from '@mba/domain/api/tests';
 import { MINUTE } from '@mba/domain/india-time';
-import type { TestUser } from '../server/src/testing/server';
 import { answer, answerInOrder, expectQuestion, nextQuestion, option, submitTest, timer } from './player';
-import { addTest, expect, signInByCode, test as base } from './support';
+import { EMAIL, test } from './player-support';
+import { expect, signInByCode } from './support';
 
-const EMAIL = 'taker@example.com';
 const WILL_SUBMIT = 'Saved, will submit when online';
 
-/** A ten-question test, open in the player, whose keys are all option 0. */
-const test = base.extend<{ taking: { user: TestUser; score(): Promise<number | null> } }>({
-  taking: async ({ server, openApp }, use) => {
-    const user = await server.signIn(EMAIL);
-    const { id } = await user.call(startAttempt, { params: { id: (await addTest(server)).id } });
-    await use({
-      user: await openApp(`attempts/${id}`, { email: EMAIL }),
-      score: async () => (await user.call(getAttempt, { params: { id } })).score,
-    });
-  },
-});
 test.use({ serverOptions: { bank: false } });
 
 test('Acceptance check 6: Auto-submit', async ({ page, server, taking }) => {
@@ -87,4 +75,42 @@ test('a server restart and an expired session in mid-test lose nothing', async (
   await expect(page.getByText('All 3 answers saved')).toBeVisible();
   await submitTest(page);
   await expect.poll(taking.score).toBe(9);
+});
+
+test('the reply to a submit is lost, and the retry is counted once', async ({ page, taking }) => {
+  let submits = 0;
+  await page.route('**/submit', async (route) => {
+    const response = await route.fetch();
+    await (++submits === 1 ? route.abort() : route.fulfill({ response }));
+  });
+  await answerInOrder(page, [0, 1]);
+  await submitTest(page);
+  await expect(page.getByRole('button', { name: /Review/ }).first()).toBeVisible();
+  expect(submits).toBe(2);
+  const { attempts } = await taking.user.call(getTest, { params: { id: taking.testId } });
+  expect(attempts).toMatchObject([{ number: 1, score: 2 }]);
+});
+
+test('once submitted on one phone, a second can change nothing', async ({
+  page,
+  otherPage,
+  openApp,
+  taking,
+}) => {
+  await answerInOrder(page, [0]);
+  await expect(page.getByText('1 answer saved')).toBeVisible();
+  await openApp(`attempts/${taking.id}`, { on: otherPage, email: EMAIL });
+  await expect(option(otherPage, 0)).toBeChecked();
+  await otherPage.context().setOffline(true);
+  await answer(otherPage, 1);
+  await submitTest(page);
+  await expect.poll(taking.score).toBe(3);
+  await otherPage.context().setOffline(false);
+  await expect(
+    otherPage
+      .getByText('This test has been submitted, so its answers cannot change.')
+      .filter({ visible: true }),
+  ).toBeVisible();
+  await expect(otherPage).toHaveURL(/\/result$/);
+  expect(await taking.score()).toBe(3);
 });

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 export const timer = (page: Page) => page.getByRole('timer').filter({ visible: true }).first();
 export const option = (page: Page, index: number) => page.getByRole('radio').nth(index);

@@ -11,7 +11,13 @@ export const files = {
   async write(path: string, text: string): Promise<void> {
     const file = new File(Paths.document, ROOT, path);
     file.create({ intermediates: true, overwrite: true });
-    file.write(text);
+    try {
+      file.write(text);
+    } catch (error) {
+      // Half an image would be read back as a whole one, and never fetched again.
+      file.delete();
+      throw error;
+    }
   },
   async removeFolder(path: string): Promise<void> {
     const folder = new Directory(Paths.document, ROOT, path);

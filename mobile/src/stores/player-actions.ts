@@ -14,7 +14,11 @@ export function actionsFor(id: string) {
   }
 
   return {
-    goTo: (position: number) => make((sitting) => goTo(sitting, position)),
+    goTo(position: number) {
+      moveSitting(id, (sitting) => goTo(sitting, position));
+      // No answer is at stake, so the next question is painted first.
+      setTimeout(() => void storeSitting(id));
+    },
     choose: (position: number, choice: Choice) => make((sitting) => choose(sitting, position, choice)),
     toggleMark: (position: number) => make((sitting) => toggleMark(sitting, position)),
     submit: () => submitSitting(id),

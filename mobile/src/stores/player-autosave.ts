@@ -5,7 +5,7 @@ import { backoffMs } from '@/src/lib/backoff';
 import { type ApiError, call } from '@/src/services/api';
 import { moveSitting, myAttempt, patchAttempt, removeSitting, storeSitting, usePlayer } from './player';
 import { discardPaper, gatherImages } from './player-papers';
-import { endSitting, submitSitting } from './player-submission';
+import { endsAttempt, endSitting, noteStall, submitSitting } from './player-submission';
 
 /** Changes are gathered for a random time in this range, so that a hall of phones does not save in step. */
 export const AUTOSAVE_MS = { least: 1_500, most: 4_000 };
@@ -42,8 +42,8 @@ async function exchange(id: string, line: Line) {
   if (lines.get(id) !== line || myAttempt(id)?.sitting.submitted !== false) return;
 
   if (outcome instanceof Error) {
-    if (outcome.isRefusal) return endSitting(id, outcome.message);
-    patchAttempt(id, { stalled: true });
+    if (endsAttempt(outcome, id)) return endSitting(id, outcome.message);
+    noteStall(id);
     clearTimeout(line.timer);
     line.timer = setTimeout(() => saveNow(id), backoffMs(++line.failures));
     return;

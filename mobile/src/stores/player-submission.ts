@@ -1,8 +1,10 @@
 import { sheetInput, submitAttempt } from '@mba/domain/api/attempts';
+import { deadlineOf, GRACE } from '@mba/domain/schedule';
 import { wholeSheet } from '@mba/domain/sitting-sync';
 import { z } from 'zod';
-import { call } from '@/src/services/api';
+import { ApiError, call } from '@/src/services/api';
 import { queryClient } from '@/src/services/query-client';
+import { serverNow } from '@/src/services/server-clock';
 import { defineJob } from './outbox';
 import {
   loadSittings,
@@ -30,13 +32,28 @@ export async function endSitting(id: string, notice: string | null) {
   void queryClient.invalidateQueries({ queryKey: RUNNING_ATTEMPTS });
 }
 
+/** Only "gone" and "closed" say that an attempt is over. After any other refusal its answers can still count. */
+export function endsAttempt(error: ApiError, id: string): boolean {
+  const sitting = myAttempt(id)?.sitting;
+  if (!error.isRefusal) return false;
+  if (!sitting || error.status === 404 || error.status === 409) return true;
+  return serverNow() > deadlineOf(sitting.startedAt, sitting.test.durationMin) + GRACE;
+}
+
+/** The phone is all that holds the work now, so a write that found no room is tried again. */
+export function noteStall(id: string) {
+  patchAttempt(id, { stalled: true });
+  if (myAttempt(id)?.stored === false) void storeSitting(id);
+}
+
 export const submissions = defineJob({
   kind: 'submission',
   schema: z.object({ id: z.string(), sheet: sheetInput }),
   send: ({ id, sheet }) =>
-    call(submitAttempt, { params: { id }, body: sheet }).catch((error: unknown) => {
-      patchAttempt(id, { stalled: true });
-      throw error;
+    call(submitAttempt, { params: { id }, body: sheet }).catch((error: ApiError) => {
+      if (endsAttempt(error, id)) throw error;
+      noteStall(id);
+      throw error.isRefusal ? new ApiError(null) : error;
     }),
   onSent: (_attempt, { id }) => endSitting(id, null),
   onRefused: ({ message }, { id }) => endSitting(id, message),

@@ -51,7 +51,7 @@ button[aria-disabled='true'] {
 .caption {
   margin: 0 0 8px;
   color: rgb(var(--secondary));
-  font-size: 0.75em;
+  font-size: min(0.75em, 16px);
   letter-spacing: 0.08em;
   text-transform: uppercase;
 }
@@ -103,7 +103,7 @@ button[aria-disabled='true'] {
   min-height: 44px;
   color: rgb(var(--brand));
   padding-inline: 8px;
-  font-size: min(0.8125em, 16px);
+  font-size: min(0.8125em, 15px);
   line-height: 1.15;
   font-weight: 700;
 }

@@ -14,10 +14,10 @@ const ROWS: CalculatorKey[][] = [
 ];
 
 const SPOKEN: Partial<Record<CalculatorKey, string>> = {
-  MC: 'Clear memory',
-  MR: 'Recall memory',
-  'M+': 'Add to memory',
-  '1/x': 'Reciprocal',
+  MC: 'MC, clear memory',
+  MR: 'MR, recall memory',
+  'M+': 'M+, add to memory',
+  '1/x': '1/x, reciprocal',
   '±': 'Change sign',
   '.': 'Point',
   '÷': 'Divide',

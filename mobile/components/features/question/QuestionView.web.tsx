@@ -32,8 +32,9 @@ export function QuestionView(props: QuestionViewProps) {
     let wanted = true;
     loadPage().then(
       ({ mountQuestionPage }) => {
-        if (wanted && parent.current)
-          page.current = mountQuestionPage(parent.current, (event) => onPageEvent(event));
+        if (!wanted || !parent.current) return;
+        // As across a phone's bridge, the host hears in a later task, so its work never holds up the page's paint.
+        page.current = mountQuestionPage(parent.current, (event) => setTimeout(() => onPageEvent(event)));
       },
       () => setFailed(true),
     );
