@@ -69,7 +69,7 @@ export function LiveStatus() {
   return (
     <Touchable
       testID="live-status"
-      aria-label={`${title}. ${hint}`}
+      aria-label={[title, hint, action].filter(Boolean).join('. ')}
       onPress={open}
       className={cn('flex-row items-center gap-3 rounded-panel px-4 py-2', tone && TONES[tone].tint)}
     >
