@@ -26,11 +26,12 @@ export function TestCard({ test, now }: { test: Test; now: number }) {
   const name = [
     test.title,
     statusLook(test, now).label,
-    test.locked && 'Locked',
+    test.locked && 'Premium',
     size,
     when,
     score,
     first && standingText(first),
+    test.locked && 'Locked',
   ];
   return (
     <Card
