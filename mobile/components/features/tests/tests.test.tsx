@@ -44,7 +44,7 @@ describe('the list', () => {
     await screen.findByText('CAT mock');
     fireEvent.press(screen.getByRole('radio', { name: 'XAT' }));
     expect(screen.queryByText('CAT mock')).toBeNull();
-    fireEvent.press(await button(/XAT mock, Open, Locked/));
+    fireEvent.press(await button(/XAT mock, Open, Premium, .*Locked/));
     expect(currentRoute()).toEqual({ name: 'Unlock', params: { testId: 'XAT' } });
   });
 
