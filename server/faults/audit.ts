@@ -1,0 +1,40 @@
+import { countAttempt } from '@mba/domain/figures';
+import { markPaper } from '@mba/domain/marking';
+import { choicesOf } from '@mba/domain/sheet';
+import { eq } from 'drizzle-orm';
+import { expect } from 'vitest';
+import type { Core } from '../src/core/core';
+import { users } from '../src/db/schema/account';
+import { attempts } from '../src/db/schema/tests';
+import { unpackSheet } from '../src/features/attempts/packed-sheet';
+import { blankFigures, lockFigures } from '../src/features/tests/figures';
+import { readPaper } from '../src/features/tests/paper';
+
+const TOPIC = 'test-quant';
+
+/**
+ * Checks that every score, the test's figures and each taker's topic tally are what the stored sheets and keys
+ * give, and answers the attempts. The test is of one topic, and is the only one that its takers have taken.
+ */
+export async function audit(core: Core, testId: string) {
+  const { test, questions } = await readPaper(core.db, testId);
+  const rows = await core.db
+    .select({ row: attempts, tallies: users.topicTallies })
+    .from(attempts)
+    .innerJoin(users, eq(users.id, attempts.userId))
+    .where(eq(attempts.testId, testId));
+  const figures = blankFigures(test);
+  const audited = rows.map(({ row, tallies }) => {
+    const sheet = unpackSheet(row.sheet, questions.length);
+    const marks = markPaper(questions, choicesOf(sheet));
+    const { score, correct, wrong, skipped, topics } = marks;
+    const scored = row.score !== null;
+    if (scored) countAttempt(figures, sheet, marks);
+    expect(row).toMatchObject({ number: 1, ...(scored && { score, correct, wrong, skipped }) });
+    expect(tallies[TOPIC]).toEqual(scored ? topics[TOPIC] : undefined);
+    return { userId: row.userId, score: row.score, choices: choicesOf(sheet) };
+  });
+  const [held] = await core.transaction((tx) => lockFigures(tx, [testId]));
+  expect(held?.figures).toEqual(figures);
+  return audited;
+}
