@@ -30,7 +30,7 @@ function Tile({
   const time = spanText(question.timeMs);
   return (
     <Touchable
-      aria-label={`Question ${question.number}, ${label}, ${time}`}
+      aria-label={`Question ${question.number}, ${time}, ${label}`}
       aria-current={current}
       onPress={onPress}
       className={cn(

@@ -58,7 +58,7 @@ it('steps through a filter, and jumps out of it', async () => {
   press('Next');
   expect(shown().heading).toBe('Question 4 of 4 · DI & LR');
   press('All questions');
-  press(/Question 3, Skipped/);
+  press(/Question 3, .*, Skipped/);
   expect(shown().question.id).toBe('q3');
   press(/Marked/, 'tab');
   expect(screen.getByText('You marked nothing for review')).toBeOnTheScreen();
