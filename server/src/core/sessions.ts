@@ -53,14 +53,15 @@ const TOKEN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}\.[\w-]{43}$/;
 export async function openSession(core: Core, userId: string): Promise<string> {
   const token = newToken(userId);
   const expiresAt = core.now() + LIMITS.sessionDays * DAY;
-  await core.db.insert(sessions).values({ tokenHash: hashSecret(token), userId, expiresAt });
+  // Room is made first, so that the new session is never the one to go.
   const oldest = core.db
     .select({ tokenHash: sessions.tokenHash })
     .from(sessions)
     .where(eq(sessions.userId, userId))
     .orderBy(desc(sessions.expiresAt))
-    .offset(LIMITS.sessionsPerUser);
+    .offset(LIMITS.sessionsPerUser - 1);
   await core.db.delete(sessions).where(inArray(sessions.tokenHash, oldest));
+  await core.db.insert(sessions).values({ tokenHash: hashSecret(token), userId, expiresAt });
   await refreshViewer(core, userId);
   return token;
 }

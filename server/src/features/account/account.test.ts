@@ -84,6 +84,13 @@ it('ends one session at sign-out, and every session in time', async () => {
   expect((await laptop.send(getMe)).status).toBe(401);
 });
 
+it('keeps 100 sessions for an account, the new one always among them', async () => {
+  const phones = [];
+  for (let count = 0; count < 105; count++) phones.push(await server.signIn('seven@example.com'));
+  const replies = await Promise.all(phones.map((phone) => phone.send(getMe)));
+  expect(replies.filter(({ status }) => status === 200)).toHaveLength(100);
+});
+
 it('saves a profile, counting characters as a reader does, but never a role or a pass', async () => {
   const user = await server.signIn();
   const save = (fields) => user.call(updateMe, { body: { ...profile, ...fields } });
