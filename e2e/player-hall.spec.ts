@@ -94,7 +94,7 @@ test.describe('on a plain paper', () => {
     await sit((await addTest(server, { questionIds })).id);
     await answer(page, 0);
     await expect(page.getByText('1 answer saved')).toBeVisible();
-    await page.waitForFunction('navigator.serviceWorker.controller');
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
     await context.setOffline(true);
     await page.reload();
     await nextQuestion(page);

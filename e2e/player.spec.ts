@@ -40,7 +40,7 @@ test('an offline reload resumes in place, and too late only saved answers count'
 }) => {
   await answerInOrder(page, [0]);
   await expect(page.getByText('1 answer saved')).toBeVisible();
-  await page.waitForFunction('navigator.serviceWorker.controller');
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
   await context.setOffline(true);
   await nextQuestion(page);
   await answer(page, 0);
