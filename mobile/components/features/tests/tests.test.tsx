@@ -12,8 +12,13 @@ import { TestsScreen } from './TestsScreen';
 import { spanText } from './wording';
 
 const button = (name) => screen.findByRole('button', { name });
-const moveClockTo = (time) => act(() => noteServerTime(parseIndianTime(time)));
 const aMock = (exam, fields) => aTest({ id: exam, title: `${exam} mock`, kind: 'GRAND', exam, ...fields });
+
+// The fake server's clock moves too, or a reply that comes late would set the app's back.
+function moveClockTo(time) {
+  setServerTime(time);
+  act(() => noteServerTime(parseIndianTime(time)));
+}
 
 function openLobby(test) {
   fakeApi.on(getTest, test);
