@@ -236,4 +236,4 @@ test('whatever happens to requests and however often the app restarts, the last 
     seed: 20270301,
     numRuns: 25,
   });
-}, 120_000);
+});
