@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { expect, it } from 'vitest';
 import { batched } from './batch';
 
@@ -26,4 +27,30 @@ it('does not hammer a database that is down', async () => {
   });
   const results = await Promise.allSettled([1, 2, 3, 4].map(ask));
   expect([runs, results.filter(({ status }) => status === 'rejected').length]).toEqual([1, 4]);
+});
+
+it('shares a crowd among the lanes, and opens no further lane for a few stragglers', async () => {
+  const sizes = [];
+  const commits = [];
+  const ask = batched({ engine: 'postgresql' }, (requests) => {
+    sizes.push(requests.length);
+    return new Promise((resolve) => commits.push(() => resolve(requests)));
+  });
+  const askMany = (length) => Promise.all(Array.from({ length }, (_, index) => ask(index)));
+  const turns = async () => {
+    for (let turn = 0; turn < 10; turn++) await nextTurn();
+  };
+
+  const crowd = askMany(100);
+  await turns();
+  expect(sizes).toEqual([34, 33, 33]);
+  const stragglers = askMany(3);
+  commits.splice(0, 2).forEach((commit) => commit());
+  await turns();
+  expect(sizes).toHaveLength(3);
+  commits.shift()();
+  await turns();
+  commits.shift()();
+  expect(sizes).toEqual([34, 33, 33, 3]);
+  expect([(await crowd)[99], await stragglers]).toEqual([99, [0, 1, 2]]);
 });

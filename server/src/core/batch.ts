@@ -9,6 +9,8 @@ interface Waiter<Request, Result> {
 }
 
 const MOST_IN_A_BATCH = 250;
+// A commit has a fixed cost, so a lane beyond the first opens only for this many requests.
+const WORTH_A_LANE = 24;
 const LONGEST_GATHERING_MS = 50;
 
 /**
@@ -19,8 +21,9 @@ export function batched<Request, Result>(
   { engine }: Pick<Core, 'engine'>,
   run: (requests: Request[]) => Promise<(Result | Error)[]>,
 ): (request: Request) => Promise<Result> {
-  // With a database server, a second lane lets this process prepare one batch while the other commits.
-  let freeLanes = engine === 'embedded' ? 1 : 2;
+  // With a database server, one batch can be read from the network while another is marked and a third commits.
+  const lanes = engine === 'embedded' ? 1 : 3;
+  let freeLanes = lanes;
   const queue: Waiter<Request, Result>[] = [];
   let gathering = false;
 
@@ -55,12 +58,13 @@ export function batched<Request, Result>(
   }
 
   async function drain(): Promise<void> {
-    if (gathering || freeLanes === 0 || queue.length === 0) return;
+    if (gathering || freeLanes === 0 || queue.length < (freeLanes === lanes ? 1 : WORTH_A_LANE)) return;
     gathering = true;
     await gather();
     gathering = false;
+    const shares = Math.max(1, Math.min(freeLanes, Math.floor(queue.length / WORTH_A_LANE)));
     freeLanes -= 1;
-    const settling = settle(queue.splice(0, MOST_IN_A_BATCH));
+    const settling = settle(queue.splice(0, Math.min(MOST_IN_A_BATCH, Math.ceil(queue.length / shares))));
     void drain();
     await settling;
     freeLanes += 1;
