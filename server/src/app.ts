@@ -5,6 +5,7 @@ import type { Core } from './core/core';
 import { codeSender } from './core/mail';
 import type { Settings } from './core/settings';
 import { Signals } from './core/signals';
+import { startThread } from './core/thread';
 import { openDatabase } from './db/open';
 import { FEATURES } from './features';
 import { loadStarterBank } from './features/bank/starter-bank';
@@ -13,6 +14,8 @@ import { httpServer } from './http/server';
 /** Where the files that ship with the server are. What is left out is not loaded or served. */
 export interface Folders {
   migrations: string;
+  /** The module that a commit thread runs. */
+  commitThread?: string;
   content?: string;
   app?: string;
   admin?: string;
@@ -44,9 +47,16 @@ export async function createApp(
     now,
     sendCode,
     signals: new Signals(database.channel, log),
+    commitThread: null,
+  };
+  const letGo = async () => {
+    await core.commitThread?.close();
+    await database.close();
   };
   try {
     await core.signals.listen();
+    if (settings.databaseUrl && folders.commitThread)
+      core.commitThread = await startThread(folders.commitThread, settings.databaseUrl, core.signals);
     if (folders.content) await loadStarterBank(core, folders.content);
     for (const feature of FEATURES) await feature.prepare?.(core);
     const routes = FEATURES.flatMap((feature) => feature.routes);
@@ -57,11 +67,11 @@ export async function createApp(
       async close() {
         await http.close();
         await core.signals.flush();
-        await database.close();
+        await letGo();
       },
     };
   } catch (error) {
-    await database.close();
+    await letGo();
     throw error;
   }
 }

@@ -20,6 +20,7 @@ Settings: PORT, HOST, DATA_DIR, DATABASE_URL, SMTP_URL, ADMIN_EMAILS.`;
 const beside = (name: string) => fileURLToPath(new URL(name, import.meta.url));
 const folders: Folders = {
   migrations: beside('migrations'),
+  commitThread: beside('commit-thread.js'),
   content: beside('content'),
   app: beside('app'),
   admin: beside('admin'),

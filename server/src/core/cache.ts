@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import type { Core } from './core';
+import type { Store } from './core';
 
 interface Entry<Value> {
   loading: Promise<Value>;
@@ -14,7 +14,7 @@ export class SharedCache<Value> {
   private readonly entries: LRUCache<string, Entry<Value>>;
 
   constructor(
-    private readonly core: Core,
+    private readonly core: Store,
     private readonly name: string,
     size: number,
     private readonly load: (key: string) => Promise<Value>,

@@ -23,12 +23,19 @@ export type Call<E extends Endpoint> = Parsed<E> &
 export interface Route {
   endpoint: Endpoint;
   handle(core: Core, call: never): Promise<unknown>;
+  readsOwnBody?: true;
 }
 
 export const route = <E extends Endpoint>(
   endpoint: E,
   handle: (core: Core, call: Call<E>) => Promise<Reply<E> | RawReply>,
 ): Route => ({ endpoint, handle });
+
+/** A route whose handler gets the body as unchecked text, to pass to `checkedBody` on another thread. */
+export const textRoute = <E extends Endpoint>(
+  endpoint: E,
+  handle: (core: Core, call: Omit<Call<E>, 'body'> & { body: string | null }) => Promise<RawReply>,
+): Route => ({ endpoint, handle, readsOwnBody: true });
 
 /** The reply of a route that has nothing to tell but that its work succeeded. */
 export const doneAfter = (work: Promise<unknown>) => work.then(() => ({ ok: true as const }));

@@ -4,7 +4,7 @@ import type { ServerEvent } from '@mba/domain/api/events';
 import type { Logger } from 'pino';
 import type { Channel } from '../db/database';
 
-type Signal = ['event', ServerEvent, string?] | ['stale', string, string?];
+export type Signal = ['event', ServerEvent, string?] | ['stale', string, string?] | ['gap'];
 
 // PostgreSQL refuses a notification of 8,000 bytes.
 const MOST_PAYLOAD = 7500;
@@ -18,21 +18,23 @@ export class Signals {
     gap: [];
   }>().setMaxListeners(0);
   readonly on = this.emitter.on.bind(this.emitter);
-  private readonly origin = randomUUID();
+  /** How this process's own payloads begin. */
+  private readonly opening = `["${randomUUID()}",`;
   private waiting: string[] = [];
 
   constructor(
     private readonly channel: Channel | null,
-    private readonly log: Logger,
+    private readonly log?: Logger,
   ) {}
 
   async listen(): Promise<void> {
     await this.channel?.listen(
       (payload) => {
-        const [origin, ...signals] = JSON.parse(payload) as [string, ...Signal[]];
-        if (origin !== this.origin) signals.forEach((signal) => this.hear(signal));
+        if (payload.startsWith(this.opening)) return;
+        const [, ...signals] = JSON.parse(payload) as [origin: string, ...Signal[]];
+        signals.forEach((signal) => this.hear(signal));
       },
-      () => this.emitter.emit('gap'),
+      () => this.hear(['gap']),
     );
   }
 
@@ -56,10 +58,10 @@ export class Signals {
       else payloads.push(signal);
     }
     try {
-      for (const payload of payloads) await this.channel?.send(`["${this.origin}",${payload}]`);
+      for (const payload of payloads) await this.channel?.send(`${this.opening}${payload}]`);
     } catch (error) {
       // The change itself is committed; caches expire and clients refresh when they reconnect.
-      this.log.warn({ err: error }, 'could not signal the other processes');
+      this.log?.warn({ err: error }, 'could not signal the other processes');
     }
   }
 
@@ -70,8 +72,9 @@ export class Signals {
       setTimeout(() => void this.flush(), GATHER_MS).unref();
   }
 
-  private hear(signal: Signal): void {
+  hear(signal: Signal): void {
     if (signal[0] === 'event') this.emitter.emit('event', signal[1], signal[2]);
-    else this.emitter.emit('stale', signal[1], signal[2]);
+    else if (signal[0] === 'stale') this.emitter.emit('stale', signal[1], signal[2]);
+    else this.emitter.emit('gap');
   }
 }

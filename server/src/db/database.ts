@@ -19,6 +19,8 @@ export interface Database {
    * `work` runs again after a deadlock, so it must have no effect outside the database.
    */
   transaction<T>(work: (tx: Db) => Promise<T>): Promise<T>;
+  /** For the few statements of the rush, whose planning would cost a third of their time. `text` is a constant. */
+  prepared<Row>(text: string, values: (string | number | boolean)[]): Promise<Row[]>;
   /** Null when no other process can share this database. */
   channel: Channel | null;
   /** Housekeeping that a PostgreSQL server does by itself. */

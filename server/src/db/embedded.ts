@@ -61,6 +61,7 @@ export async function openEmbedded(dataDir: string): Promise<Database> {
     engine: 'embedded',
     db,
     transaction: (work) => db.transaction(work),
+    prepared: async <Row>(text: string, values: unknown[]) => (await client.query<Row>(text, values)).rows,
     channel: null,
     async upkeep() {
       await client.query('vacuum (analyze)');

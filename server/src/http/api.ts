@@ -1,10 +1,11 @@
-import { failure, firstProblem } from '@mba/domain/api/common';
+import { failure } from '@mba/domain/api/common';
 import { type Endpoint, SERVER_TIME_HEADER } from '@mba/domain/api/endpoint';
-import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import type { FastifyInstance, FastifyRequest, FastifySchema, FastifySchemaCompiler } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import type { Core } from '../core/core';
 import { RawReply, type Route } from '../core/feature';
+import { checked, checkedBody } from '../core/input';
 import { Refusal } from '../core/refusal';
 import { authenticate, type Viewer } from '../core/sessions';
 import { readUpload } from './bodies';
@@ -43,26 +44,33 @@ function guardOf(core: Core, endpoint: Endpoint) {
   };
 }
 
+const validatorsOf =
+  ({ readsOwnBody }: Route): FastifySchemaCompiler<z.ZodType> =>
+  ({ schema, httpPart }) => {
+    if (httpPart === 'body' && readsOwnBody) return (text) => ({ value: text });
+    const check = httpPart === 'body' ? checkedBody : checked;
+    return (given) => {
+      const value = check(schema, given);
+      return value instanceof Refusal ? { error: value } : { value };
+    };
+  };
+
 export function serveApi(app: FastifyInstance, core: Core, routes: Route[]): void {
   app.decorateRequest('viewer', null);
   app.setSerializerCompiler(serializerCompiler);
-  app.setValidatorCompiler<z.ZodType>(({ schema }) => (data) => {
-    const result = schema.safeParse(data);
-    return result.success
-      ? { value: result.data }
-      : { error: new Refusal('invalid', firstProblem(result.error)) };
-  });
   app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, core.now());
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
     done();
   });
 
-  for (const { endpoint, handle } of routes) {
+  for (const route of routes) {
+    const { endpoint, handle } = route;
     app.route({
       method: endpoint.method,
       url: endpoint.path,
       schema: schemaOf(endpoint),
+      validatorCompiler: validatorsOf(route) as FastifySchemaCompiler<FastifySchema>,
       onRequest: endpoint.public ? [] : guardOf(core, endpoint),
       async handler(request, reply) {
         const { viewer, params, query, body } = request;

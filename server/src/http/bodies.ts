@@ -1,5 +1,5 @@
 import multipart from '@fastify/multipart';
-import type { FastifyBodyParser, FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Upload } from '../core/feature';
 import { Refusal } from '../core/refusal';
 import { errorCode } from '../db/database';
@@ -7,18 +7,11 @@ import { megabytes } from './errors';
 
 export async function acceptBodies(app: FastifyInstance): Promise<void> {
   app.removeAllContentTypeParsers();
-  // Clients label an empty body in many ways, so whatever is not an upload is read as JSON or nothing.
-  const readJson: FastifyBodyParser<string> = (_request, text, done) => {
-    let body: unknown;
-    try {
-      body = text === '' ? undefined : JSON.parse(text);
-    } catch {
-      return done(new Refusal('invalid', 'The request body is not valid JSON.'));
-    }
-    done(null, body);
-  };
+  // Clients label an empty body in many ways, so whatever is not an upload is kept as text, to be read as JSON.
   // The usual type is named because Fastify caches the look-up only for a named one.
-  app.addContentTypeParser(['application/json', '*'], { parseAs: 'string' }, readJson);
+  app.addContentTypeParser(['application/json', '*'], { parseAs: 'string' }, (_request, text, done) =>
+    done(null, text),
+  );
   await app.register(multipart);
 }
 

@@ -53,6 +53,7 @@ export async function startServer(options: ServerOptions = {}) {
   const settings = readSettings(environment, local);
   const folders = {
     migrations: inCheckout('server/src/db/migrations'),
+    commitThread: inCheckout('server/src/testing/commit-thread.js'),
     content: bank ? inCheckout('content') : undefined,
     ...options.folders,
   };

@@ -6,6 +6,8 @@ import type { attempts } from '../../db/schema/tests';
 export type AttemptRow = typeof attempts.$inferSelect;
 export type Scored = Counts & { score: number };
 
+export const UNSCORED = { submittedAt: null, score: null, correct: null, wrong: null, skipped: null };
+
 export const isScored = <Row extends { score: number | null }>(row: Row): row is Row & Scored =>
   row.score !== null;
 

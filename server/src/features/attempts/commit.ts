@@ -1,29 +1,40 @@
-import type { SheetInput } from '@mba/domain/api/attempts';
+import { saveAnswers, type SheetInput, submitAttempt } from '@mba/domain/api/attempts';
 import { countAttempt } from '@mba/domain/figures';
 import { markPaper } from '@mba/domain/marking';
 import { acceptsSheets } from '@mba/domain/schedule';
 import { choicesOf, ForeignQuestionError, mergeSheet } from '@mba/domain/sheet';
-import { batched } from '../../core/batch';
-import { type Core, perServer } from '../../core/core';
-import { Refusal } from '../../core/refusal';
+import type { Store } from '../../core/core';
+import { checkedBody } from '../../core/input';
+import { Refusal, type RefusalKind } from '../../core/refusal';
 import { blankFigures } from '../tests/figures';
 import { type Paper, papers } from '../tests/paper';
 import { isScored } from './attempt-rows';
 import { readRunning, type RunningAttempt, type Taker, writeAll, type Writes } from './commit-queries';
 import { packSheet, unpackSheet } from './packed-sheet';
-import type { HeldAttempt } from './views';
+import { attemptJson, type HeldAttempt } from './views';
 
 export interface Change {
   /** `expire` scores what is held, for an attempt whose window has ended. */
   intent: 'save' | 'submit' | 'expire';
   attemptId: string;
   userId: string;
-  sheet: SheetInput;
+  /** The request's body, not yet checked. */
+  body: string | null;
   arrivedAt: number;
 }
 
-/** Null when the change did not apply: the attempt is not this user's, not running, or out of time. */
-type Outcome = HeldAttempt | Refusal | null;
+export interface Batch {
+  changes: Change[];
+  now: number;
+}
+
+/**
+ * Plain data, since it may cross threads. Null when the change did not apply: the attempt is not this user's,
+ * not running, or out of time.
+ */
+export type Outcome = { json: string; testId: string } | { refused: RefusalKind; message: string } | null;
+
+type Applied = HeldAttempt | Refusal | null;
 
 const MOST_TRIES = 10;
 
@@ -47,14 +58,20 @@ function score({ row, sheet, paper }: HeldAttempt, taker: Taker, writes: Writes)
   if (tallied) writes.takers.set(row.userId, taker);
 }
 
-function apply(change: Change, attempt: RunningAttempt, paper: Paper, writes: Writes): Outcome {
+function apply(
+  change: Change,
+  given: SheetInput,
+  attempt: RunningAttempt,
+  paper: Paper,
+  writes: Writes,
+): Applied {
   const before = attempt.row;
   if (before.userId !== change.userId || isScored(before)) return null;
   if (acceptsSheets(before.deadline, change.arrivedAt) === (change.intent === 'expire')) return null;
 
   let sheet = unpackSheet(before.sheet, paper.questions.length);
   try {
-    sheet = mergeSheet(sheet, change.sheet, paper.layout, change.arrivedAt - before.startedAt);
+    sheet = mergeSheet(sheet, given, paper.layout, change.arrivedAt - before.startedAt);
   } catch (error) {
     if (error instanceof ForeignQuestionError) return new Refusal('invalid', error.message);
     throw error;
@@ -72,50 +89,54 @@ function apply(change: Change, attempt: RunningAttempt, paper: Paper, writes: Wr
   return held;
 }
 
+const sheetIn = ({ intent, body }: Change): SheetInput | Refusal =>
+  checkedBody((intent === 'save' ? saveAnswers : submitAttempt).body, body) ?? {};
+
 /** Null when another writer got in between, or a key has changed. */
-async function tryToCommit(core: Core, changes: Change[], paperOf: (testId: string) => Promise<Paper>) {
+async function tryToCommit(store: Store, changes: Change[], paperOf: (testId: string) => Promise<Paper>) {
   const attemptIds = changes.map(({ attemptId }) => attemptId);
-  const running = await readRunning(
-    core.db,
-    attemptIds,
-    changes.some(({ intent }) => intent !== 'save'),
-  );
+  const scoring = changes.some(({ intent }) => intent !== 'save');
+  const running = await readRunning(store, attemptIds, scoring);
   const byTest = new Map<string, Paper>();
   for (const { row } of running.values())
     if (!byTest.has(row.testId)) byTest.set(row.testId, await paperOf(row.testId));
 
   const writes: Writes = { attempts: new Map(), takers: new Map(), additions: new Map() };
-  const outcomes = changes.map((change) => {
+  const applied = changes.map((change) => {
+    const given = sheetIn(change);
+    if (given instanceof Refusal) return given;
     const attempt = running.get(change.attemptId);
-    return attempt ? apply(change, attempt, byTest.get(attempt.row.testId) as Paper, writes) : null;
+    return attempt ? apply(change, given, attempt, byTest.get(attempt.row.testId) as Paper, writes) : null;
   });
-  if (writes.attempts.size === 0) return outcomes;
-  const histograms = await writeAll(core.db, writes);
+  if (writes.attempts.size === 0) return applied;
+  const histograms = await writeAll(store, writes);
   if (!histograms) return null;
 
-  for (const held of outcomes) {
+  for (const held of applied) {
     if (!held || held instanceof Refusal || held.row.score === null) continue;
-    const { id, testId, userId } = held.row;
-    const overall = histograms.get(testId);
+    const overall = histograms.get(held.row.testId);
     // A test with a running attempt cannot have been published.
     held.scores = overall && { overall, pending: held.paper.test.kind === 'LIVE' };
-    core.signals.send({ type: 'attempt.scored', attemptId: id, testId }, userId);
   }
-  return outcomes;
+  return applied;
 }
 
-async function commitChanges(core: Core, changes: Change[]): Promise<Outcome[]> {
-  const cache = papers(core);
+function outcomeOf(applied: Applied, now: number): Outcome {
+  if (applied instanceof Refusal) return { refused: applied.kind, message: applied.message };
+  return applied && { json: attemptJson(applied, now), testId: applied.row.testId };
+}
+
+/** Checks, merges, marks and commits the changes together. */
+export async function commitBatch(store: Store, { changes, now }: Batch): Promise<Outcome[]> {
+  const cache = papers(store);
   for (let tries = 1; tries <= MOST_TRIES; tries++) {
-    const outcomes = await tryToCommit(core, changes, (id) =>
+    const applied = await tryToCommit(store, changes, (id) =>
       tries === 1 ? cache.get(id) : cache.reload(id),
     );
-    if (outcomes) return outcomes;
+    if (applied) return applied.map((each) => outcomeOf(each, now));
   }
-  throw new Refusal('unavailable', 'The server is busy. Try again in a moment.');
+  return changes.map(() => ({
+    refused: 'unavailable',
+    message: 'The server is busy. Try again in a moment.',
+  }));
 }
-
-/** The only way that a running attempt changes. It answers after the commit, which concurrent changes share. */
-export const commitChange = perServer((core) =>
-  batched<Change, HeldAttempt | null>(core, (changes) => commitChanges(core, changes)),
-);

@@ -16,7 +16,7 @@ export function packSheet({ entries, markedAt }: Sheet): string {
   view.setInt32(0, markedAt, true);
   let at = HEAD;
   for (const { choice, changedAt, timeMs, marked } of entries) {
-    view.setUint8(at, (choice === null ? 0 : ANSWERED | choice) | (marked ? MARKED : 0));
+    bytes[at] = (choice === null ? 0 : ANSWERED | choice) | (marked ? MARKED : 0);
     view.setInt32(at + 1, changedAt, true);
     view.setInt32(at + 5, timeMs, true);
     at += ENTRY;

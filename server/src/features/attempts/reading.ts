@@ -9,12 +9,12 @@ import { flatFigures, unflatten } from '../tests/figures';
 import { papers } from '../tests/paper';
 import { isPending } from '../tests/test-rows';
 import { isScored } from './attempt-rows';
-import { commitChange } from './commit';
+import { commitChange } from './commit-queue';
 import { unpackSheet } from './packed-sheet';
 import type { HeldAttempt } from './views';
 
 export const expire = (core: Core, attemptId: string, userId: string, now: number) =>
-  commitChange(core)({ intent: 'expire', attemptId, userId, sheet: {}, arrivedAt: now });
+  commitChange(core)({ intent: 'expire', attemptId, userId, body: null, arrivedAt: now });
 
 /** This user's attempt, scored first if its window has ended. Its score, figures and keys are all of one key version. */
 export async function readAttempt(

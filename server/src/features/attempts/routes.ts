@@ -1,13 +1,10 @@
 import * as api from '@mba/domain/api/attempts';
-import type { Core } from '../../core/core';
-import { type Feature, RawReply, route } from '../../core/feature';
+import { type Feature, RawReply, route, textRoute } from '../../core/feature';
 import { deliver } from './delivery';
 import { readAttempt, runningAttempts } from './reading';
 import { takeSheet } from './sheets';
 import { startOrResume } from './starting';
-import { attemptJson, type HeldAttempt } from './views';
-
-const show = (core: Core, held: HeldAttempt) => new RawReply(attemptJson(held, core.now()));
+import { attemptOf } from './views';
 
 export const attempts: Feature = {
   routes: [
@@ -17,14 +14,18 @@ export const attempts: Feature = {
     route(api.getAttemptPaper, async (core, { viewer, params, acceptsGzip }) =>
       deliver(await readAttempt(core, viewer.id, params.id), core.now(), acceptsGzip),
     ),
-    route(api.saveAnswers, async (core, { viewer, params, body }) =>
-      show(core, await takeSheet(core, 'save', viewer.id, params.id, body)),
+    textRoute(
+      api.saveAnswers,
+      async (core, { viewer, params, body }) =>
+        new RawReply(await takeSheet(core, 'save', viewer.id, params.id, body)),
     ),
-    route(api.submitAttempt, async (core, { viewer, params, body }) =>
-      show(core, await takeSheet(core, 'submit', viewer.id, params.id, body ?? {})),
+    textRoute(
+      api.submitAttempt,
+      async (core, { viewer, params, body }) =>
+        new RawReply(await takeSheet(core, 'submit', viewer.id, params.id, body)),
     ),
     route(api.getAttempt, async (core, { viewer, params }) =>
-      show(core, await readAttempt(core, viewer.id, params.id)),
+      attemptOf(await readAttempt(core, viewer.id, params.id), core.now()),
     ),
     route(api.listRunningAttempts, (core, { viewer }) => runningAttempts(core, viewer.id)),
   ],

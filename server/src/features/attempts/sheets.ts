@@ -1,30 +1,30 @@
-import type { SheetInput } from '@mba/domain/api/attempts';
 import { GRACE, WINDOW_ENDED } from '@mba/domain/schedule';
 import { and, isNull, lt } from 'drizzle-orm';
 import type { Core } from '../../core/core';
 import { Refusal } from '../../core/refusal';
 import { attempts } from '../../db/schema/tests';
-import { commitChange } from './commit';
+import { commitChange } from './commit-queue';
 import { expire, readAttempt } from './reading';
-import type { HeldAttempt } from './views';
+import { attemptJson } from './views';
 
 // Small enough that takers' own saves, which share the queue, are not kept waiting.
 const OVERDUE_AT_A_TIME = 250;
 
+/** Answers the attempt as JSON text. */
 export async function takeSheet(
   core: Core,
   intent: 'save' | 'submit',
   userId: string,
   attemptId: string,
-  sheet: SheetInput,
-): Promise<HeldAttempt> {
-  const applied = await commitChange(core)({ intent, attemptId, userId, sheet, arrivedAt: core.now() });
+  body: string | null,
+): Promise<string> {
+  const applied = await commitChange(core)({ intent, attemptId, userId, body, arrivedAt: core.now() });
   if (applied) return applied;
   const ended = await readAttempt(core, userId, attemptId);
   if (ended.row.submittedAt === null) throw new Refusal('conflict', WINDOW_ENDED);
   if (intent === 'save')
     throw new Refusal('conflict', 'This test has been submitted, so its answers cannot change.');
-  return ended;
+  return attemptJson(ended, core.now());
 }
 
 /** Scores each abandoned attempt from the answers that the server holds. */

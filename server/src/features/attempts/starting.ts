@@ -11,7 +11,7 @@ import { hasPass, type Viewer } from '../../core/sessions';
 import { attempts } from '../../db/schema/tests';
 import { type Paper, papers } from '../tests/paper';
 import type { TestRow } from '../tests/test-rows';
-import { type AttemptRow, insertAttempts, isScored } from './attempt-rows';
+import { type AttemptRow, insertAttempts, isScored, UNSCORED } from './attempt-rows';
 import { readAttempt } from './reading';
 import type { HeldAttempt } from './views';
 
@@ -52,11 +52,7 @@ async function begin(core: Core, paper: Paper, userId: string, number: number, n
     number,
     startedAt: now,
     deadline: deadlineOf(now, paper.test.durationMin),
-    submittedAt: null,
-    score: null,
-    correct: null,
-    wrong: null,
-    skipped: null,
+    ...UNSCORED,
     sheet: '',
   };
   return (await insertAttempt(core)(row)) ? { row, paper, sheet: blankSheet(paper.questions.length) } : null;

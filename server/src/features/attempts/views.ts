@@ -3,7 +3,7 @@ import type { AttemptSummary } from '@mba/domain/api/tests';
 import { SECOND, toIso } from '@mba/domain/india-time';
 import { accuracyOf } from '@mba/domain/marking';
 import { type Histogram, standingOf, takersOf } from '@mba/domain/percentile';
-import { NEVER, type Sheet, stampsOf } from '@mba/domain/sheet';
+import { answersOf, NEVER, type Sheet, stampsOf } from '@mba/domain/sheet';
 import type { Paper } from '../tests/paper';
 import { type AttemptRow, isScored, type Scored } from './attempt-rows';
 
@@ -78,14 +78,13 @@ function answersJson({ entries }: Sheet, questionIds: string[]): string {
   return `"answers":{${answers}},"marked":[${marked}]`;
 }
 
-/** The API's attempt, as JSON text. */
-export function attemptJson(held: HeldAttempt, now: number): string {
+function withoutAnswers(held: HeldAttempt, now: number): Omit<Attempt, 'answers' | 'marked'> {
   const { row, sheet, paper, scores } = held;
   const scored = scores && isScored(row);
   const outline = {
     id: row.id,
     testId: row.testId,
-    state: scored ? 'SCORED' : 'IN_PROGRESS',
+    state: scored ? ('SCORED' as const) : ('IN_PROGRESS' as const),
     number: row.number,
     retake: row.number > 1,
     startedAt: toIso(row.startedAt),
@@ -93,10 +92,17 @@ export function attemptJson(held: HeldAttempt, now: number): string {
     submittedAt: row.submittedAt === null ? null : toIso(row.submittedAt),
     serverTime: toIso(now),
     timeSpentSec: secondsBySection(held),
-  } satisfies Partial<Attempt>;
-  const rest: Omit<Attempt, keyof typeof outline | 'answers' | 'marked'> = scored
-    ? resultOf(row, scores.overall, scores.pending)
-    : { ...NO_RESULT, ...stampsOf(sheet, paper.layout) };
-  const answers = answersJson(sheet, paper.layout.questionIds);
-  return `${JSON.stringify(outline).slice(0, -1)},${answers},${JSON.stringify(rest).slice(1)}`;
+  };
+  return scored
+    ? Object.assign(outline, resultOf(row, scores.overall, scores.pending))
+    : Object.assign(outline, NO_RESULT, stampsOf(sheet, paper.layout));
 }
+
+export const attemptOf = (held: HeldAttempt, now: number): Attempt => ({
+  ...withoutAnswers(held, now),
+  ...answersOf(held.sheet, held.paper.layout),
+});
+
+/** The same as JSON text, for the rush. */
+export const attemptJson = (held: HeldAttempt, now: number): string =>
+  `${JSON.stringify(withoutAnswers(held, now)).slice(0, -1)},${answersJson(held.sheet, held.paper.layout.questionIds)}}`;

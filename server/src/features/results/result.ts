@@ -1,4 +1,3 @@
-import type { Attempt } from '@mba/domain/api/attempts';
 import type { Analysis } from '@mba/domain/api/results';
 import type { Figures } from '@mba/domain/figures';
 import { toIso } from '@mba/domain/india-time';
@@ -12,7 +11,7 @@ import { Refusal } from '../../core/refusal';
 import type { Viewer } from '../../core/sessions';
 import { corrections } from '../../db/schema/tests';
 import { readAttempt } from '../attempts/reading';
-import { attemptJson, type HeldAttempt, secondsBySection } from '../attempts/views';
+import { attemptOf, type HeldAttempt, secondsBySection } from '../attempts/views';
 import { testFor } from '../tests/listing';
 
 const CUT_OFFS = [50, 90, 99];
@@ -65,7 +64,7 @@ export async function resultOf(core: Core, viewer: Viewer, attemptId: string) {
   if (!held.scores)
     throw new Refusal('conflict', 'This attempt is still running. Submit it to see the result.');
   return {
-    attempt: JSON.parse(attemptJson(held, core.now())) as Attempt,
+    attempt: attemptOf(held, core.now()),
     test: await testFor(core, viewer, held.row.testId),
     analysis: held.scores.pending
       ? null

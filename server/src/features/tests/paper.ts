@@ -3,7 +3,7 @@ import type { KeyedQuestion } from '@mba/domain/marking';
 import { sheetLayout, type SheetLayout } from '@mba/domain/sheet';
 import { eq } from 'drizzle-orm';
 import { SharedCache } from '../../core/cache';
-import { type Core, perServer } from '../../core/core';
+import { type Core, perServer, type Store } from '../../core/core';
 import { found } from '../../core/refusal';
 import type { Db } from '../../db/database';
 import { testFigures, tests } from '../../db/schema/tests';
@@ -43,7 +43,7 @@ export async function readPaper(db: Db, testId: string): Promise<Paper> {
 
 /** Drop a test's paper after any change to the test, and all papers after a change to a question or set. */
 export const papers = perServer(
-  (core) => new SharedCache(core, 'papers', 500, (id) => readPaper(core.db, id)),
+  (store: Store) => new SharedCache(store, 'papers', 500, (id) => readPaper(store.db, id)),
 );
 
 /** Tells every process and every phone that a test has changed. */
