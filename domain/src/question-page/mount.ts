@@ -52,9 +52,7 @@ export function mountQuestionPage(
   /** Painted before the host hears of it, so that a tap never waits for the bridge. */
   function choose(index: number) {
     if (!current) return;
-    const chosen = { ...current, chosenIndex: index };
-    if (chosen.revealOnChoice) question.paintOptions({ ...chosen, reveal: chosen.revealOnChoice });
-    else show(chosen);
+    question.paintOptions({ ...current, chosenIndex: index, reveal: current.revealOnChoice });
     onEvent({ type: 'choose', questionId: current.question.id, index });
   }
 

@@ -1,3 +1,4 @@
+import { quickenTaps } from '@mba/domain/question-page/quick-taps';
 import type { QuestionPage, QuestionPageView } from '@mba/domain/question-page/view';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -27,6 +28,7 @@ export function QuestionView(props: QuestionViewProps) {
   const { ready, onEvent } = useQuestionPage(props, show);
   const onPageEvent = useEffectEvent(onEvent);
 
+  useEffect(() => quickenTaps(), []);
   useEffect(() => {
     if (failed) return;
     let wanted = true;
