@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import writeXlsx from 'write-excel-file/node';
 import { addQuestions } from '../../testing/papers';
 import { serverForSuite } from '../../testing/suite';
+import { BYTES_WORTH_A_THREAD } from './xlsx-grid';
 
 const server = await serverForSuite();
 const admin = await server.signInAdmin();
@@ -79,4 +80,20 @@ test('refuses a small workbook that unpacks past the limit, and one that is cut 
   const padded = edited(whole, 'xl/sharedStrings.xml', (xml) => xml + ' '.repeat(60 << 20));
   await expect(preview(padded)).rejects.toThrow(/413.*60 MB once unpacked/);
   await expect(preview(whole.subarray(0, whole.length >> 1))).rejects.toThrow(/400.*Save As/);
+});
+
+test('a workbook that is large enough for a thread is read and refused as a small one is', async () => {
+  const padded = (content) =>
+    edited(content, 'xl/sharedStrings.xml', (xml) => xml + ' '.repeat(BYTES_WORTH_A_THREAD));
+  const small = await workbook([
+    ['Q', { value: 0.25, format: '0%' }, true, ' y ', 7, 'A'],
+    ['R', { value: new Date(0), format: 'd-mmm' }, 1, 2, 3, 'A'],
+  ]);
+  const report = await preview(padded(small));
+  expect(report).toMatchObject({ imported: 1, problems: [{ row: 2 }] });
+  expect(report).toEqual(await preview(small));
+
+  const unknownType = edited(small, 'xl/worksheets/sheet1.xml', (xml) => xml.replace('t="b"', 't="x"'));
+  for (const file of [unknownType, padded(unknownType)])
+    await expect(preview(file)).rejects.toThrow(/400.*Save As/);
 });

@@ -1,7 +1,5 @@
 import { IMPORT_LIMITS } from '@mba/domain/api/import';
-import { zipSync } from 'fflate';
 import { format, isDateFormat, isValidFormat } from 'numfmt';
-import { readSheet } from 'read-excel-file/node';
 import { Refusal } from '../../core/refusal';
 import {
   checkRowCount,
@@ -15,6 +13,7 @@ import {
   type Table,
   unreadable,
 } from './table';
+import { readGrid } from './xlsx-grid';
 import { placeOf, type SheetLooks, sheetLooks, workbookLooks } from './xlsx-looks';
 import { unpack, visibleSheets } from './xlsx-parts';
 
@@ -85,9 +84,7 @@ async function readWorkbook(content: Buffer): Promise<Table> {
   if (!chosen) throw unreadable();
   checkRowCount(chosen.looks.filledRows);
 
-  // Packed again, so that the reader sees only what was measured.
-  const measured = Buffer.from(zipSync(parts, { level: 0 }));
-  const grid: unknown[][] = await readSheet(measured, chosen.name, { trim: false });
+  const grid = await readGrid(parts, chosen.name);
   fillMerges(grid, chosen.looks);
   const unread = sheets.filter((sheet) => sheet !== chosen && sheet.looks.filledRows > 0);
   const names = unread.map(({ name }) => quoted(name)).join(', ');
