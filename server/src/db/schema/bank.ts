@@ -1,4 +1,5 @@
 import type { Pool, Section } from '@mba/domain/exams';
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, json, pgTable, smallint, text } from 'drizzle-orm/pg-core';
 import { sequence } from '../columns';
 
@@ -25,6 +26,9 @@ export const questionSets = pgTable('question_sets', {
   imageUrl: text(),
 });
 
+/** Any other question is found by `importedAs`, so an import has one index fewer to fill. */
+export const NOT_AS_IMPORTED = sql`(fingerprint = imported_as) is not true`;
+
 export const questions = pgTable(
   'questions',
   {
@@ -46,11 +50,18 @@ export const questions = pgTable(
     archived: boolean().notNull().default(false),
     /** The fingerprint of the spreadsheet row that it came from, which outlives any edit. */
     importedAs: text().unique(),
+    /** Of its passage, stem and options as they are now. An edit clears it, and the next import works it out. */
+    fingerprint: text(),
   },
   (table) => [
     index().on(table.pool, table.topicId, table.seq),
     index().on(table.seq),
-    index().on(table.setId),
-    index().on(table.testId),
+    index()
+      .on(table.setId)
+      .where(sql`set_id is not null`),
+    index()
+      .on(table.testId)
+      .where(sql`test_id is not null`),
+    index().on(table.fingerprint).where(NOT_AS_IMPORTED),
   ],
 );

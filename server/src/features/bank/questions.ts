@@ -65,7 +65,10 @@ export async function editQuestion(core: Core, id: string, change: QuestionEdit)
     if (after.premium && !before.premium) await checkNoFreeTestHolds(tx, id);
     await checkReferences(tx, after, before);
     if (setId) await checkJoins(edit, setId, { ...after, id });
-    await tx.update(questions).set(after).where(withId(id));
+    await tx
+      .update(questions)
+      .set({ ...after, fingerprint: null })
+      .where(withId(id));
   });
   return readQuestion(core, id);
 }

@@ -67,6 +67,8 @@ export async function editSet(core: Core, id: string, draft: SetDraft): Promise<
         throw new Refusal('conflict', 'This set has been used, so it keeps its topic and pool.');
       await tx.update(questions).set({ topicId, pool }).where(inSet(id));
     }
+    if (draft.passage !== before.passage)
+      await tx.update(questions).set({ fingerprint: null }).where(inSet(id));
     await tx.update(questionSets).set(draft).where(eq(questionSets.id, id));
   });
   return readSet(core, id);

@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
+import { getQuestion, getSet, updateQuestion, updateSet } from '@mba/domain/api/admin-bank';
 import { getImportTemplate, importQuestions } from '@mba/domain/api/import';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { addQuestions } from '../../testing/papers';
+import { addQuestions, addTest } from '../../testing/papers';
 import { serverForSuite } from '../../testing/suite';
 
 const server = await serverForSuite();
@@ -57,6 +58,42 @@ test('two imports at once add one set, and an edited question is not added again
   expect((await server.core.db.execute(sql`select id from question_sets`)).rows).toHaveLength(1);
   await server.core.db.execute(sql`update questions set stem = id, archived = true`);
   expect(await load(file, 'false')).toMatchObject({ imported: 0, repeated: 2 });
+});
+
+test('knows a written question as it reads now, after an edit to it or to its passage', async () => {
+  const [id] = await addQuestions(server, 1, { stem: 'Before', options: [...'wxyz'], passage: 'Old' });
+  const file = `${HEADER},Passage\nBefore,w,x,y,z,A,Old\nAfter,w,x,y,z,A,Old\nAfter,w,x,y,z,A,New`;
+  const rowsInBank = async () => (await load(file)).problems.map(({ row }) => row);
+  expect(await rowsInBank()).toEqual([2]);
+
+  const question = await admin.call(getQuestion, { params: { id } });
+  await admin.call(updateQuestion, { params: { id }, body: { ...question, stem: 'After' } });
+  expect(await rowsInBank()).toEqual([3]);
+
+  const params = { id: question.setId };
+  await admin.call(updateSet, {
+    params,
+    body: { ...(await admin.call(getSet, { params })), passage: 'New' },
+  });
+  expect(await rowsInBank()).toEqual([4]);
+});
+
+test('knows every question of a bank that takes several slices', async () => {
+  const ids = await addQuestions(server, 1100);
+  const file = ids.map((id) => `Stem of ${id},First,Second,Third,Fourth,A`).join('\n');
+  expect(await load(file)).toMatchObject({ imported: 0, repeated: 1100 });
+});
+
+test('a row joins the set with its passage, unless a test holds that set', async () => {
+  const [free] = await addQuestions(server, 1, { pool: 'TEST', passage: 'Free  passage' });
+  const questionIds = await addQuestions(server, 1, { pool: 'TEST', passage: 'Held passage' });
+  await addTest(server, { questionIds });
+  await load(`${HEADER},Passage\nJoins,w,x,y,z,A,Free passage\nApart,w,x,y,z,A,Held passage`, 'false');
+  async function setSizeOf(id) {
+    const { setId } = await admin.call(getQuestion, { params: { id } });
+    return (await admin.call(getSet, { params: { id: setId } })).questions.length;
+  }
+  expect([await setSizeOf(free), await setSizeOf(questionIds[0])]).toEqual([2, 1]);
 });
 
 test('refuses what is unreadable or past a limit', async () => {

@@ -7,7 +7,7 @@ import { found, Refusal } from '../../core/refusal';
 import { topics } from '../../db/schema/bank';
 import { bankChanged } from '../bank/changed';
 import { type Readings, styleOf } from './answers';
-import { type BankIndex, fingerprintOf, readBankIndex } from './bank-index';
+import { fingerprintOf, fingerprintsInBank } from './bank-index';
 import { readCsv } from './csv';
 import { answerOf, type Context, draftOf, topicFinder } from './drafts';
 import { layoutOf } from './layout';
@@ -51,23 +51,28 @@ async function understand(core: Core, content: Buffer, query: Query) {
   return { rows, context, notes };
 }
 
-async function sortRows(rows: AnsweredRow[], context: Context, bank: BankIndex) {
-  const fresh = new Map<string, NewQuestion>();
+async function sortRows(core: Core, rows: AnsweredRow[], context: Context) {
+  const sound: NewQuestion[] = [];
   const faults: RowProblem[] = [];
-  const repeats: RowProblem[] = [];
   for await (const slice of slicesOf(rows)) {
     for (const [row, answer] of slice) {
       const draft = draftOf(row, answer, context);
-      if (draft instanceof Fault) {
-        faults.push({ row: row.number, message: draft.message });
-        continue;
-      }
-      const fingerprint = fingerprintOf(draft);
-      const earlier = fresh.get(fingerprint);
-      if (earlier) repeats.push({ row: row.number, message: `This question repeats row ${earlier.row}.` });
-      else if (bank.fingerprints.has(fingerprint)) repeats.push({ row: row.number, message: IN_THE_BANK });
-      else fresh.set(fingerprint, { ...draft, fingerprint });
+      if (draft instanceof Fault) faults.push({ row: row.number, message: draft.message });
+      else sound.push({ ...draft, fingerprint: fingerprintOf(draft) });
     }
+  }
+  const inBank = await fingerprintsInBank(
+    core,
+    sound.map(({ fingerprint }) => fingerprint),
+  );
+  const fresh = new Map<string, NewQuestion>();
+  const repeats: RowProblem[] = [];
+  for (const question of sound) {
+    const { row, fingerprint } = question;
+    const earlier = fresh.get(fingerprint);
+    if (earlier) repeats.push({ row, message: `This question repeats row ${earlier.row}.` });
+    else if (inBank.has(fingerprint)) repeats.push({ row, message: IN_THE_BANK });
+    else fresh.set(fingerprint, question);
   }
   return { fresh: [...fresh.values()], faults, repeats };
 }
@@ -83,10 +88,9 @@ export async function importFile(
   await spend(core.db, { key: `imports:${adminId}`, most, withinMs: MINUTE, refusal }, core.now());
 
   const { rows, context, notes } = await understand(core, content, query);
-  const bank = await readBankIndex(core.db);
-  const { fresh, faults, repeats } = await sortRows(rows, context, bank);
+  const { fresh, faults, repeats } = await sortRows(core, rows, context);
   const saving = fresh.length > 0 && query.dryRun !== 'true' && query.dryRun !== '1';
-  const overtaken = saving ? await saveQuestions(core, fresh, bank) : new Set<number>();
+  const overtaken = saving ? await saveQuestions(core, fresh) : new Set<number>();
   if (saving) await bankChanged(core);
 
   for (const row of overtaken) repeats.push({ row, message: IN_THE_BANK });

@@ -5,13 +5,14 @@ import type { Core } from '../../core/core';
 import { newId } from '../../core/ids';
 import { asJson, type Db, rowsOf } from '../../db/database';
 import { stagedQuestions } from '../../db/schema/import';
-import { type BankIndex, setKeyOf } from './bank-index';
+import { openSetsOf, setKeyOf } from './bank-index';
 import { slicesOf } from './table';
 
 export type NewQuestion = ImportedRow & { fingerprint: string };
 
-async function stage(core: Core, importId: string, rows: NewQuestion[], openSets: BankIndex['openSets']) {
-  const setIds = new Map(openSets);
+async function stage(core: Core, importId: string, rows: NewQuestion[]) {
+  const topicsWithSets = new Set(rows.flatMap(({ passage, topicId }) => (passage === null ? [] : topicId)));
+  const setIds = await openSetsOf(core.db, [...topicsWithSets]);
   function setIdOf({ passage, topicId, pool }: NewQuestion) {
     if (passage === null) return null;
     const key = setKeyOf({ passage, topicId, pool });
@@ -42,7 +43,7 @@ async function copyToBank(tx: Db, importId: string): Promise<number[]> {
   const overtaken = await rowsOf<{ row: number }>(
     tx,
     sql`delete from staged_questions where import_id = ${importId}
-        and (select true from questions where imported_as = fingerprint) returning "row"`,
+        and (select true from questions where imported_as = staged_questions.fingerprint) returning "row"`,
   );
   await tx.execute(
     sql`insert into question_sets (id, topic_id, pool, passage)
@@ -51,7 +52,7 @@ async function copyToBank(tx: Db, importId: string): Promise<number[]> {
           where import_id = ${importId} and set_id is not null order by set_id, "row"
         ) firsts order by "row" on conflict do nothing`,
   );
-  const columns = sql`id, topic_id, pool, set_id, stem, options, correct_index, explanation, difficulty, premium`;
+  const columns = sql`id, topic_id, pool, set_id, stem, options, correct_index, explanation, difficulty, premium, fingerprint`;
   await tx.execute(
     sql`insert into questions (${columns}, imported_as)
         select ${columns}, fingerprint from staged_questions where import_id = ${importId} order by "row"`,
@@ -67,10 +68,10 @@ async function unstage(db: Db, importId: string, rows: NewQuestion[]): Promise<v
 }
 
 /** Adds all of the rows or none. Answers those that another import added first. */
-export async function saveQuestions(core: Core, rows: NewQuestion[], bank: BankIndex): Promise<Set<number>> {
+export async function saveQuestions(core: Core, rows: NewQuestion[]): Promise<Set<number>> {
   const importId = newId('i');
   try {
-    await stage(core, importId, rows, bank.openSets);
+    await stage(core, importId, rows);
     return new Set(await core.transaction((tx) => copyToBank(tx, importId)));
   } finally {
     // The outcome stands even if this fails, and the daily job clears what is left.
