@@ -15,28 +15,33 @@ export async function lockRanking(tx: Db): Promise<void> {
 export const EARNS_POINTS = sql`number = 1 and score is not null and not repeated and (kind <> 'LIVE' or published)`;
 export const ATTEMPT_ENDED_AT = sql`least(submitted_at, deadline)`;
 
-/** Works out these users' points afresh, and moves them between the run's levels. */
-export async function countPoints(tx: Db, run: Run, userIds: string[]): Promise<void> {
-  const ids = sql`${sql.param(userIds)}::uuid[]`;
-  const addToLevels = (sign: 1 | -1) =>
-    sql`insert into rank_levels (run_id, period, points, users)
-        select run_id, period, points, ${sign}::integer * count(*) from moved group by run_id, period, points
-        on conflict (run_id, period, points) do update set users = rank_levels.users + excluded.users`;
+const idsOf = (userIds: string[]) => sql`${sql.param(userIds)}::uuid[]`;
+const addToLevels = (sign: 1 | -1) =>
+  sql`insert into rank_levels (run_id, period, points, users)
+      select run_id, period, points, ${sign}::integer * count(*) from moved group by run_id, period, points
+      on conflict (run_id, period, points) do update set users = rank_levels.users + excluded.users`;
+
+/** Takes these users out of the run and its levels. */
+export async function forgetPoints(tx: Db, run: Run, userIds: string[]): Promise<void> {
   await tx.execute(
     sql`with moved as (
           delete from rank_entries where ctid = any(array(
-            select own.ctid from unnest(${ids}) chosen(id), lateral (
+            select own.ctid from unnest(${idsOf(userIds)}) chosen(id), lateral (
               select ctid, run_id from rank_entries where user_id = chosen.id offset 0
             ) own where own.run_id = ${run.id}
           )) returning *
         ) ${addToLevels(-1)}`,
   );
+}
+
+/** Works out the points of users whom the run does not hold, and adds them to it and its levels. */
+export async function countPoints(tx: Db, run: Run, userIds: string[]): Promise<void> {
   // Lateral, so that each user is an index look-up whatever the planner believes about the tables' sizes.
   await tx.execute(
     sql`with moved as (
           insert into rank_entries (run_id, period, points, user_id)
           select ${run.id}::bigint, period, total, chosen.id
-          from (select id from users where id = any(${ids}) for key share) chosen,
+          from (select id from users where id = any(${idsOf(userIds)}) for key share) chosen,
           lateral (
             select sum(points) as ever,
               sum(points) filter (where at >= ${run.weekStart} and at < ${run.weekStart + 7 * DAY}) as week

@@ -141,3 +141,22 @@ test('a run that was cut short stays unseen, and is continued after a restart', 
   expect(await read(user)).toMatchObject({ me: { rank: 145, points: 6 }, ranked: 151 });
   expect(await server.core.db.select().from(rankingRuns)).toMatchObject([{ id: run.id, finished: true }]);
 });
+
+test('a re-key during a run moves both the users that it has counted and those still to come', async () => {
+  const { id, questionIds } = await addTest(server);
+  const takers = await Promise.all([1, 2, 3, 4].map(() => server.signIn()));
+  for (const taker of takers) await takeTest(server, taker, id, 2);
+  await recompute();
+  const [{ weekStart, startedAt, doneThrough }] = await server.core.db.select().from(rankingRuns);
+  const [run] = await server.core.db
+    .insert(rankingRuns)
+    .values({ weekStart, startedAt, doneThrough })
+    .returning();
+  await server.core.transaction((tx) => advanceRun(tx, run.id, 2));
+  const admin = await server.signInAdmin();
+  await admin.call(rekeyQuestion, { params: { id: questionIds[0] }, body: { correctIndex: 1 } });
+  await recompute();
+  expect(await server.core.db.select().from(rankingRuns)).toMatchObject([{ id: run.id, finished: true }]);
+  expect(await places(takers[0])).toBe('1,2 1,2 1,2 1,2');
+  expect(await read(takers[0])).toMatchObject({ me: { rank: 1, points: 2 }, ranked: 4 });
+});

@@ -1,6 +1,6 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { HOUR, startOfIndianWeek } from '@mba/domain/india-time';
-import { and, asc, eq, gt, isNull, lt, lte, ne, or, type SQL } from 'drizzle-orm';
+import { and, asc, eq, gt, isNull, lt, lte, ne, or, type SQL, sql } from 'drizzle-orm';
 import type { Core } from '../../core/core';
 import type { Db } from '../../db/database';
 import { users } from '../../db/schema/account';
@@ -8,8 +8,8 @@ import { rankEntries, rankingRuns, rankLevels } from '../../db/schema/ranking';
 import { countPoints, lockRanking, rankLevelsOf } from './points';
 
 const BEFORE_EVERY_ID = '00000000-0000-0000-0000-000000000000';
-/** Slices are sized to take about this long, since on the embedded engine every request waits behind one. */
-const SLICE_MS = 25;
+/** Slices are sized to take about this long. On the embedded engine every request waits behind one. */
+const SLICE_MS = { embedded: 25, postgresql: 250 };
 const USERS_IN_A_SLICE = { least: 50, most: 2000 };
 const ENTRIES_IN_A_SLICE = 4000;
 
@@ -29,6 +29,8 @@ async function openRun(tx: Db, now: number): Promise<number | undefined> {
 /** Counts the next users; after the last, puts the run in the place of the one shown. Answers whether more are left. */
 export async function advanceRun(tx: Db, runId: number, size: number): Promise<boolean> {
   await lockRanking(tx);
+  // A slice that a crash undoes is counted again, so its commit need not wait for the disk.
+  await tx.execute(sql`set local synchronous_commit = off`);
   const thisRun = eq(rankingRuns.id, runId);
   const [run] = await tx.select().from(rankingRuns).where(thisRun);
   if (!run || run.finished) return false;
@@ -80,7 +82,7 @@ export async function recomputeRanking(core: Core): Promise<void> {
   while (runId !== undefined) {
     const start = performance.now();
     if (!(await core.transaction((tx) => advanceRun(tx, runId, size)))) break;
-    const fitting = Math.round(size * Math.min(2, SLICE_MS / (performance.now() - start)));
+    const fitting = Math.round(size * Math.min(2, SLICE_MS[core.engine] / (performance.now() - start)));
     size = Math.min(USERS_IN_A_SLICE.most, Math.max(USERS_IN_A_SLICE.least, fitting));
     await breathe();
   }
