@@ -1,10 +1,10 @@
 import { type AdminTopic, BANK_LIMITS, type TopicChange, type TopicDraft } from '@mba/domain/api/admin-bank';
-import { type Pool, SECTION_NAMES, SECTIONS } from '@mba/domain/exams';
-import { asc, count, eq, sql } from 'drizzle-orm';
+import { type Pool, POOLS, SECTION_NAMES, SECTIONS } from '@mba/domain/exams';
+import { and, asc, count, eq, inArray, sql } from 'drizzle-orm';
 import type { Core } from '../../core/core';
 import { newId } from '../../core/ids';
 import { found, Refusal } from '../../core/refusal';
-import type { Db } from '../../db/database';
+import { asJson, type Db } from '../../db/database';
 import { questions, topics } from '../../db/schema/bank';
 import { bankChanged } from './changed';
 
@@ -12,16 +12,17 @@ type TopicRow = typeof topics.$inferSelect;
 
 const inOrder = (db: Db) => db.select().from(topics).orderBy(asc(topics.order), asc(topics.id));
 
-export async function adminTopics(db: Db): Promise<AdminTopic[]> {
+/** Every topic, or only the one that is named. */
+export async function adminTopics(db: Db, onlyId?: string): Promise<AdminTopic[]> {
   const { topicId, pool, archived } = questions;
   const tallies = await db
     .select({ topicId, pool, count: count() })
     .from(questions)
-    .where(eq(archived, false))
+    .where(and(eq(archived, false), onlyId ? and(inArray(pool, POOLS), eq(topicId, onlyId)) : undefined))
     .groupBy(topicId, pool);
-  const counted = (id: string, pool: Pool) =>
-    tallies.find((tally) => tally.topicId === id && tally.pool === pool)?.count ?? 0;
-  return (await inOrder(db))
+  const counts = new Map(tallies.map((tally) => [`${tally.pool} ${tally.topicId}`, tally.count]));
+  const counted = (id: string, pool: Pool) => counts.get(`${pool} ${id}`) ?? 0;
+  return (await inOrder(db).where(onlyId ? eq(topics.id, onlyId) : undefined))
     .toSorted((a, b) => SECTIONS.indexOf(a.section) - SECTIONS.indexOf(b.section))
     .map((topic) => ({
       ...topic,
@@ -40,8 +41,7 @@ async function changeTopics(core: Core, id: string, work: (tx: Db, all: TopicRow
     await work(tx, await inOrder(tx));
   });
   await bankChanged(core);
-  const changed = (await adminTopics(core.db)).find((topic) => topic.id === id);
-  return found(changed, 'topic');
+  return found((await adminTopics(core.db, id))[0], 'topic');
 }
 
 function checkName(all: TopicRow[], { id, section, name }: TopicDraft & { id: string }): void {
@@ -69,13 +69,13 @@ async function moveTopic(tx: Db, all: TopicRow[], topic: TopicRow, by: number): 
   const from = siblings.indexOf(topic);
   const first = siblings[0]?.order ?? 0;
   const moved = siblings.toSpliced(from, 1).toSpliced(Math.max(0, from + by), 0, topic);
-  for (const [place, { id, order }] of moved.entries()) {
-    if (order !== first + place)
-      await tx
-        .update(topics)
-        .set({ order: first + place })
-        .where(eq(topics.id, id));
-  }
+  const places = moved.flatMap(({ id, order }, index) =>
+    order === first + index ? [] : { id, place: first + index },
+  );
+  await tx.execute(
+    sql`update topics set "order" = place
+        from json_to_recordset(${asJson(places)}) as moved(id text, place integer) where topics.id = moved.id`,
+  );
 }
 
 export const changeTopic = (core: Core, id: string, change: TopicChange): Promise<AdminTopic> =>
