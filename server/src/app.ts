@@ -47,6 +47,7 @@ export async function createApp(
     now,
     sendCode,
     signals: new Signals(database.channel, log),
+    crowd: { queued: 0, arrivals: 0 },
     commitThread: null,
   };
   const letGo = async () => {

@@ -2,9 +2,11 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { expect, it } from 'vitest';
 import { batched } from './batch';
 
+const on = (engine) => ({ engine, crowd: { queued: 0, arrivals: 0 } });
+
 it('runs concurrent requests together, and fails only those at fault', async () => {
   const batches = [];
-  const double = batched({ engine: 'embedded' }, async (numbers) => {
+  const double = batched(on('embedded'), async (numbers) => {
     batches.push(numbers);
     if (numbers.includes(3)) throw new Error('broke the statement');
     return numbers.map((number) => (number === 1 ? new Error('refused') : 2 * number));
@@ -21,7 +23,7 @@ it('runs concurrent requests together, and fails only those at fault', async () 
 
 it('does not hammer a database that is down', async () => {
   let runs = 0;
-  const ask = batched({ engine: 'postgresql' }, async () => {
+  const ask = batched(on('postgresql'), async () => {
     runs += 1;
     throw Object.assign(new Error(), { code: 'ECONNREFUSED' });
   });
@@ -32,7 +34,7 @@ it('does not hammer a database that is down', async () => {
 it('shares a crowd among the lanes, and opens no further lane for a few stragglers', async () => {
   const sizes = [];
   const commits = [];
-  const ask = batched({ engine: 'postgresql' }, (requests) => {
+  const ask = batched(on('postgresql'), (requests) => {
     sizes.push(requests.length);
     return new Promise((resolve) => commits.push(() => resolve(requests)));
   });

@@ -8,6 +8,14 @@ interface Waiter<Request, Result> {
   reject(error: unknown): void;
 }
 
+/** What presses on one server, over all of its queues. */
+export interface Crowd {
+  /** Requests that wait for a batch. */
+  queued: number;
+  /** Requests and connections so far. */
+  arrivals: number;
+}
+
 const MOST_IN_A_BATCH = 250;
 // A commit has a fixed cost, so a lane beyond the first opens only for this many requests.
 const WORTH_A_LANE = 24;
@@ -18,7 +26,7 @@ const LONGEST_GATHERING_MS = 50;
  * `run` answers each request in its place, with an Error for one that it refuses. It must be safe to run again.
  */
 export function batched<Request, Result>(
-  { engine }: Pick<Core, 'engine'>,
+  { engine, crowd }: Pick<Core, 'engine' | 'crowd'>,
   run: (requests: Request[]) => Promise<(Result | Error)[]>,
 ): (request: Request) => Promise<Result> {
   // With a database server, one batch can be read from the network while another is marked and a third commits.
@@ -50,9 +58,9 @@ export function batched<Request, Result>(
     const until = performance.now() + LONGEST_GATHERING_MS;
     const worthWaiting = () => engine === 'embedded' || queue.length >= MOST_IN_A_BATCH;
     for (let quietTurns = 0; quietTurns < 2;) {
-      const size = queue.length;
+      const { arrivals } = crowd;
       await nextTurn();
-      quietTurns = queue.length > size ? 0 : quietTurns + 1;
+      quietTurns = crowd.arrivals > arrivals ? 0 : quietTurns + 1;
       if (!worthWaiting() || performance.now() > until) return;
     }
   }
@@ -64,7 +72,9 @@ export function batched<Request, Result>(
     gathering = false;
     const shares = Math.max(1, Math.min(freeLanes, Math.floor(queue.length / WORTH_A_LANE)));
     freeLanes -= 1;
-    const settling = settle(queue.splice(0, Math.min(MOST_IN_A_BATCH, Math.ceil(queue.length / shares))));
+    const size = Math.min(MOST_IN_A_BATCH, Math.ceil(queue.length / shares));
+    crowd.queued -= size;
+    const settling = settle(queue.splice(0, size));
     void drain();
     await settling;
     freeLanes += 1;
@@ -74,6 +84,8 @@ export function batched<Request, Result>(
   return (request) =>
     new Promise((resolve, reject) => {
       queue.push({ request, resolve, reject });
+      crowd.queued += 1;
+      crowd.arrivals += 1;
       void drain();
     });
 }

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Database } from '../db/database';
+import type { Crowd } from './batch';
 import type { Clock } from './clock';
 import type { SendCode } from './mail';
 import type { Settings } from './settings';
@@ -17,6 +18,7 @@ export interface Core extends Store {
   now: Clock;
   log: Logger;
   sendCode: SendCode;
+  crowd: Crowd;
   /** Marks and commits answer sheets. Null on the embedded engine, which only one thread can open. */
   commitThread: Thread | null;
 }

@@ -7,6 +7,7 @@ import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } 
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { Core } from '../core/core';
 import { doneAfter, type Route, route } from '../core/feature';
+import { admitInTurn } from './admission';
 import { serveApi } from './api';
 import { acceptBodies } from './bodies';
 import { drainOnClose } from './draining';
@@ -38,6 +39,7 @@ export async function httpServer(
     requestTimeout: 120_000,
     frameworkErrors: sendError,
   });
+  admitInTurn(app.server, core.crowd);
   drainOnClose(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((_request, reply) =>
