@@ -12,15 +12,18 @@ export class TallyChanges {
 
   async write(tx: Db): Promise<void> {
     if (this.byUser.size === 0) return;
+    const isChanged = sql`users.id = any(${sql.param([...this.byUser.keys()])})`;
     const held = await rowsOf<{ id: string; tallies: TopicTallies }>(
       tx,
       sql`select id, topic_tallies as tallies from users
-          where id = any(${sql.param([...this.byUser.keys()])}) order by id for no key update`,
+          where ${isChanged} order by id for no key update`,
     );
     for (const { id, tallies } of held) addTallies(tallies, this.byUser.get(id) ?? {});
+    // The planner takes any JSON for 100 rows, and without `isChanged` may read every user to join them.
     await tx.execute(
       sql`update users set topic_tallies = changed.tallies
-          from json_to_recordset(${asJson(held)}) as changed(id uuid, tallies json) where users.id = changed.id`,
+          from json_to_recordset(${asJson(held)}) as changed(id uuid, tallies json)
+          where users.id = changed.id and ${isChanged}`,
     );
     this.byUser.clear();
   }

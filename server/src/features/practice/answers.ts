@@ -12,7 +12,7 @@ import { TallyChanges } from '../account/topic-tallies';
 import { type QuestionRow, selectQuestions } from '../bank/question-rows';
 import { writeEntries } from '../notebook/entries';
 import { checkRoomForAnswer, locksAt, needsPass, withdrawn } from './access';
-import { isPractice, topicCatalogue } from './catalogue';
+import { isPractice, knownEdition } from './catalogue';
 import { lockLearner, noteProgress } from './progress';
 import { isInUse } from './questions';
 
@@ -29,7 +29,6 @@ export async function recordAnswer(core: Core, viewer: Viewer, answer: PracticeA
   const userId = viewer.id;
   const now = core.now();
   const at = answerTime(answer.at, now);
-  const catalogue = await topicCatalogue(core);
 
   const correct = await core.transaction(async (tx) => {
     // A re-key waits for this lock, so it finds the answer and marks it again.
@@ -66,7 +65,7 @@ export async function recordAnswer(core: Core, viewer: Viewer, answer: PracticeA
     await tallies.write(tx);
     const history = [...earlier, log];
     const latest = history.reduce((last, each) => (each.at >= last.at ? each : last));
-    await noteProgress(tx, { ...latest, topicId }, catalogue.get(topicId)?.edition ?? '');
+    await noteProgress(tx, { ...latest, topicId }, knownEdition(core, topicId));
     const entry = notebookEntryOf(history, correctIndex);
     await writeEntries(tx, [{ userId, questionId, fromTest: false, entry }]);
     return correct;

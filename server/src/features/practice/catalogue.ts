@@ -40,6 +40,10 @@ const caches = perServer((core) => ({
 /** Every topic by id, in order. A topic's `edition` changes whenever a practice question joins or leaves it. */
 export const topicCatalogue = (core: Core) => caches(core).topics.get('all');
 
+/** Empty while the catalogue is not loaded, since loading it reads the whole bank. */
+export const knownEdition = (core: Core, topicId: string): string =>
+  caches(core).topics.peek('all')?.get(topicId)?.edition ?? '';
+
 /** What it takes to put a topic's practice questions in order, without their text. */
 export const topicOutline = (core: Core, topicId: string) => caches(core).outlines.get(topicId);
 

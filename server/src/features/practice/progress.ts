@@ -59,7 +59,7 @@ interface LatestAnswer {
   at: number;
 }
 
-/** Call under `lockLearner`. `edition` is the topic's present one, which a first answer in it starts from. */
+/** Call under `lockLearner`. A first answer in a topic starts from `edition`; unless that is the present one, the next read rebuilds. */
 export async function noteProgress(tx: Db, latest: LatestAnswer, edition: string): Promise<void> {
   const { userId, topicId } = latest;
   const thisTopic = and(eq(topicProgress.userId, userId), eq(topicProgress.topicId, topicId));

@@ -15,6 +15,7 @@ import { addQuestions, addTest } from '../../testing/papers';
 import { addPractice, practise, topicOf } from '../../testing/practice';
 import { serverForSuite } from '../../testing/suite';
 import { bankChanged } from '../bank/changed';
+import { knownEdition } from './catalogue';
 
 const server = await serverForSuite();
 const pageOf = (user, id, query = {}) => user.call(listTopicQuestions, { params: { id }, query });
@@ -138,3 +139,17 @@ it('keeps bookmarks, the latest first, of practice questions alone and up to a l
   const next = await user.call(listBookmarks, { query: { cursor: page.next } });
   expect([...idsOf(page), ...idsOf(next)]).toEqual([third, ...rest.toReversed().slice(0, 59)]);
 });
+
+it.each([true, false])(
+  'counts a first answer, and drops it with its question (catalogue loaded: %s)',
+  async (loaded) => {
+    const { topicId, ids } = await addPractice(server, 3);
+    const user = await server.signIn();
+    if (loaded) await topicOf(user, topicId);
+    for (const id of ids.slice(0, 2)) await practise(user, id, 0);
+    expect(knownEdition(server.core, topicId) !== '').toBe(loaded);
+    expect(await topicOf(user, topicId)).toMatchObject({ done: 2, total: 3 });
+    await edit(ids[0], { archived: true });
+    expect(await topicOf(user, topicId)).toMatchObject({ done: 1, total: 2 });
+  },
+);
