@@ -40,15 +40,21 @@ async function fillFingerprints(core: Core): Promise<void> {
       .from(questions)
       .leftJoin(questionSets, eq(questionSets.id, setId))
       .where(and(isNull(fingerprint), NOT_AS_IMPORTED))
+      // The order keeps the planner on the index while its figures still say that most rows have none.
+      .orderBy(asc(fingerprint))
       .limit(SLICE);
     if (rows.length === 0) return;
     const filled = rows.map((row) => ({ id: row.id, version: row.version, fingerprint: fingerprintOf(row) }));
+    const inSlice = isAnyOf(
+      id,
+      rows.map((row) => row.id),
+    );
     // A row that was edited meanwhile has another version, and is read again.
     await core.transaction((tx) =>
       tx.execute(
         sql`update questions set fingerprint = filled.fingerprint
             from json_to_recordset(${asJson(filled)}) as filled(id text, version text, fingerprint text)
-            where questions.id = filled.id and questions.xmin::text = filled.version`,
+            where ${inSlice} and questions.id = filled.id and questions.xmin::text = filled.version`,
       ),
     );
   }
