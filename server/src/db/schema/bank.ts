@@ -17,14 +17,18 @@ const topic = () =>
     .references(() => topics.id);
 
 /** A set's questions share its topic and pool, and are in `seq` order. */
-export const questionSets = pgTable('question_sets', {
-  id: text().primaryKey(),
-  seq: sequence(),
-  topicId: topic(),
-  pool: text().$type<Pool>().notNull(),
-  passage: text().notNull(),
-  imageUrl: text(),
-});
+export const questionSets = pgTable(
+  'question_sets',
+  {
+    id: text().primaryKey(),
+    seq: sequence(),
+    topicId: topic(),
+    pool: text().$type<Pool>().notNull(),
+    passage: text().notNull(),
+    imageUrl: text(),
+  },
+  (table) => [index().on(table.seq)],
+);
 
 /** Any other question is found by `importedAs`, so an import has one index fewer to fill. */
 export const NOT_AS_IMPORTED = sql`(fingerprint = imported_as) is not true`;

@@ -1,0 +1,1 @@
+CREATE INDEX "question_sets_seq_index" ON "question_sets" USING btree ("seq");
