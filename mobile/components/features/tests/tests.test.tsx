@@ -3,6 +3,7 @@ import { getLiveToday, getTest, listTests } from '@mba/domain/api/tests';
 import { parseIndianTime } from '@mba/domain/india-time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { noteServerTime } from '@/src/services/server-clock';
+import { POLL_MS } from '@/src/services/socket';
 import { setUser } from '@/src/stores/session';
 import { aUser, currentRoute, fakeApi, forgetMemory, refusal, renderScreen, storageSettled } from '@/testing';
 import { aLiveTest, aSummary, aTest, ATTEMPT_ID, setServerTime } from '@/testing/exams';
@@ -12,6 +13,7 @@ import { TestsScreen } from './TestsScreen';
 import { spanText } from './wording';
 
 const button = (name) => screen.findByRole('button', { name });
+const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const aMock = (exam, fields) => aTest({ id: exam, title: `${exam} mock`, kind: 'GRAND', exam, ...fields });
 
 // The fake server's clock moves too, or a reply that comes late would set the app's back.
@@ -26,6 +28,7 @@ function openLobby(test) {
 }
 
 beforeEach(() => setServerTime('2027-03-01T19:00'));
+afterEach(() => jest.useRealTimers());
 
 describe('the list', () => {
   it('groups every page of topic tests by section, and shows no window for one that stays open', async () => {
@@ -67,17 +70,25 @@ describe('the list', () => {
 });
 
 describe('the lobby', () => {
-  it('turns Start on at 20:00 and off at 21:00 with no word from the server', async () => {
+  it('turns Start on at 20:00 and off at 21:00 without asking the server', async () => {
+    jest.useFakeTimers();
     openLobby(aLiveTest({ repeated: true }));
+    await pass(100);
+    expect(fakeApi.calls(getTest)).toHaveLength(1);
+    // The socket has just connected, and the app asks once more for whatever it missed before that.
+    await pass(POLL_MS);
+    expect(fakeApi.calls(getTest)).toHaveLength(2);
+
     expect(await button('Start')).toBeDisabled();
     expect(screen.getByText(/Opens today at 20:00 IST/)).toBeOnTheScreen();
     expect(screen.getByText(/no ranking points/)).toBeOnTheScreen();
-    fakeApi.on(getTest, () => new Promise(() => {}));
     moveClockTo('2027-03-01T20:00');
     expect(await button('Start')).toBeEnabled();
     moveClockTo('2027-03-01T21:00');
     expect(await button('Start')).toBeDisabled();
     expect(screen.getByText(/The next live test opens tomorrow at 20:00 IST/)).toBeOnTheScreen();
+    await pass(POLL_MS);
+    expect(fakeApi.calls(getTest)).toHaveLength(2);
   });
 
   it('says how an XAT mock is marked, and unlocks when the pass arrives', async () => {
