@@ -16,11 +16,13 @@ const ESM_PACKAGES = [
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const { watchPlugins, ...settings } = preset;
+  const [babel, options] = preset.transform['\\.[jt]sx?$'];
+  const compile = [babel, { ...options, plugins: [require.resolve('./testing/import-as-require')] }];
   return {
     ...settings,
     displayName: platform,
     testMatch: ['<rootDir>/{app,components,src}/**/*.test.{ts,tsx}'],
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { ...preset.transform, '\\.[jt]sx?$': compile, '\\.mjs$': compile },
     transformIgnorePatterns: [
       `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,
       ...preset.transformIgnorePatterns.slice(1),
