@@ -12,7 +12,7 @@ import { discardPapersOf } from '@/src/stores/player-papers';
 import { eraseRecords } from '@/src/stores/records';
 import { currentUserId, endSession, setUser, startSession } from '@/src/stores/session';
 import { call } from './api';
-import { queryClient } from './query-client';
+import { queryClient, TRY_TWICE } from './query-client';
 
 const ME = ['me'];
 
@@ -43,6 +43,7 @@ export const useSaveProfile = () =>
     // One at a time, so that the last switch flipped is the last one saved.
     scope: { id: 'profile' },
     mutationFn: (body: Profile) => call(updateMe, { body }),
+    ...TRY_TWICE,
     async onSuccess(user) {
       // A read that began before the save would put the old profile back.
       await queryClient.cancelQueries({ queryKey: ME });

@@ -22,6 +22,7 @@ import { gatherImages, keepPaper, restorePaper } from '@/src/stores/player-paper
 import { RUNNING_ATTEMPTS, submissions } from '@/src/stores/player-submission';
 import { useUser } from '@/src/stores/session';
 import { call } from './api';
+import { TRY_TWICE } from './query-client';
 import { refreshOn } from './socket';
 
 refreshOn(RUNNING_ATTEMPTS, 'attempt.scored');
@@ -61,7 +62,7 @@ export async function openAttempt(userId: string, id: string): Promise<boolean> 
 /** Starts or resumes a test, with no network if it is already on this phone. Resolves to the attempt's id. */
 export function useStartTest() {
   const userId = useUser().id;
-  return useMutation({ mutationFn: (testId: string) => startTest(userId, testId) });
+  return useMutation({ mutationFn: (testId: string) => startTest(userId, testId), ...TRY_TWICE });
 }
 
 /** This phone's unfinished attempt at a test. Once it is `SUBMITTED` it only waits to be sent. */

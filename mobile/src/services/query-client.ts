@@ -14,10 +14,17 @@ export const queryClient = new QueryClient({
       retry: (failures, error) => failures < 2 && !isFinal(error),
       retryDelay: (failures) => backoffMs(failures + 1),
     },
-    // A save made offline fails at once and says so. What must be sent later goes to the outbox.
+    // A save made offline does not wait for the network, but says that it failed. What must be sent later goes to the outbox.
     mutations: { networkMode: 'always' },
   },
 });
+
+/** Spread into a mutation that is harmless to repeat: it is sent once more if no answer came, or the server failed. */
+export const TRY_TWICE = {
+  retry: (failures: number, error: Error) =>
+    failures < 1 && error instanceof ApiError && (error.status ?? 500) >= 500,
+  retryDelay: () => backoffMs(1),
+};
 
 onUserChange(() => queryClient.clear());
 

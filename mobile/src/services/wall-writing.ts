@@ -1,9 +1,8 @@
 import { uploadPostImage } from '@mba/domain/api/images';
 import * as api from '@mba/domain/api/wall';
 import { useMutation } from '@tanstack/react-query';
-import { backoffMs } from '@/src/lib/backoff';
-import { ApiError, call } from './api';
-import { queryClient } from './query-client';
+import { call } from './api';
+import { queryClient, TRY_TWICE } from './query-client';
 import { changeFeed, dropFromFeed, FEED, showPost, threadKey, WALL } from './wall-cache';
 import { nullIfGone } from './wall-reading';
 
@@ -11,8 +10,7 @@ import { nullIfGone } from './wall-reading';
 export const useWallWrite = <Argument, Result>(write: (argument: Argument) => Promise<Result>) =>
   useMutation({
     mutationFn: (argument: Argument) => write(argument),
-    retry: (failures, error) => failures < 1 && error instanceof ApiError && (error.status ?? 500) >= 500,
-    retryDelay: () => backoffMs(1),
+    ...TRY_TWICE,
   });
 
 const refreshThread = (postId: string) => queryClient.invalidateQueries({ queryKey: threadKey(postId) });

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { profile } from '@mba/domain/api/account';
 import { TARGET_EXAMS, targetExamName } from '@mba/domain/exams';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout';
@@ -28,14 +28,20 @@ interface ProfileFormProps {
   /** Shown below the fields. */
   children?: ReactNode;
   onSaved?: () => void;
+  /** Told whether the fields differ from the saved profile. */
+  onEdited?: (edited: boolean) => void;
 }
 
 /** A whole screen that sets or changes the signed-in user's name, exams and year. */
-export function ProfileForm({ submitLabel, header, intro, children, onSaved }: ProfileFormProps) {
+export function ProfileForm({ submitLabel, header, intro, children, onSaved, onEdited }: ProfileFormProps) {
   const user = useUser();
   const save = useSaveProfile();
   const [{ thisYear, years }] = useState(() => yearsOnOffer(user.targetYear));
-  const { control, handleSubmit } = useForm({
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
     resolver: zodResolver(profile),
     defaultValues: {
       displayName: user.displayName ?? '',
@@ -43,6 +49,7 @@ export function ProfileForm({ submitLabel, header, intro, children, onSaved }: P
       targetYear: user.targetYear ?? thisYear,
     },
   });
+  useEffect(() => onEdited?.(isDirty), [onEdited, isDirty]);
   const submit = handleSubmit((values) => save.mutate(values, { onSuccess: () => onSaved?.() }));
 
   return (
