@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
 import { currentRoute, fakeApi, fakeStorage, renderScreen } from '@/testing';
 import { ATTEMPT_ID } from '@/testing/exams';
 import { fakeHall } from '@/testing/fake-hall';
@@ -55,6 +56,13 @@ test('a choice on the page is saved, and Submit asks before it ends the test', a
   await press('Submit test');
   await pass(100);
   expect([hall.isSubmitted(), hall.choices()[0], currentRoute().name]).toEqual([true, 2, 'Result']);
+});
+
+test('a choice is felt', async () => {
+  await open();
+  impactAsync.mockClear();
+  await sendFromPage({ type: 'choose', questionId: 'q1', index: 2 });
+  expect(impactAsync).toHaveBeenCalledTimes(1);
 });
 
 test('offline with storage full, the player says both', async () => {

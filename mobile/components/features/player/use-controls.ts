@@ -1,6 +1,7 @@
 import { canReach, positionOf } from '@mba/domain/sitting';
 import { useMemo } from 'react';
 import { toast } from '@/components/ui';
+import { haptics } from '@/src/platform/haptics';
 import { myAttempt } from '@/src/stores/player';
 import { actionsFor } from '@/src/stores/player-actions';
 
@@ -13,6 +14,10 @@ function controlsFor(attemptId: string) {
   };
   return {
     ...actions,
+    choose(position: number, index: number) {
+      haptics.tap();
+      actions.choose(position, index);
+    },
     answer: (index: number) => actions.choose(here(), index),
     clear: () => actions.choose(here(), null),
     mark: () => actions.toggleMark(here()),
