@@ -36,7 +36,7 @@ test('Acceptance check 2: Practice feedback', async ({ page, openApp }) => {
   await wrong.click();
   await expect(wrong).toHaveCSS('border-top-color', rgb(colours.light.wrong));
   await expect(page.getByRole('heading', { name: 'Explanation' })).toBeVisible();
-  await expect(page.getByText(/^Your time \d+ s/)).toBeVisible();
+  await expect(page.getByText(/^Your time \d+s/)).toBeVisible();
   await expectAccessible(page);
 
   await button(page, 'Back').click();

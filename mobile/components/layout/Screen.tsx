@@ -1,6 +1,7 @@
 import { use, useState, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PinnedText } from '@/components/ui';
 import { cn } from '@/src/lib/cn';
 import { useColours } from '@/src/lib/theme';
 import { Frame, useCoveredBottom, useListPadding } from './frame';
@@ -81,7 +82,9 @@ export function Screen({
         )}
         {footer && (
           <View className="border-t border-border" style={{ paddingBottom: covered }}>
-            <View className={cn(column, 'gap-3 px-5 py-3')}>{footer}</View>
+            <View className={cn(column, 'gap-3 px-5 py-3')}>
+              <PinnedText>{footer}</PinnedText>
+            </View>
           </View>
         )}
       </KeyboardAvoidingView>

@@ -26,13 +26,13 @@ export function ScreenHeader({ title, subtitle, onBack, right }: ScreenHeaderPro
           variant={overTabBar ? 'title' : 'heading'}
           role="heading"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={overTabBar ? 1.5 : 1.2}
           className={overTabBar ? 'text-3xl' : 'text-xl'}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="hint" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          <Text variant="hint" numberOfLines={2} maxFontSizeMultiplier={1.2}>
             {subtitle}
           </Text>
         ) : null}

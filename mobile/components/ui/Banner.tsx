@@ -28,7 +28,7 @@ export function Banner({ message, tone = 'neutral', icon = Info, action, classNa
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
         <Text className="shrink grow basis-40 py-3 text-sm">{message}</Text>
         {action && (
-          <Touchable onPress={action.onPress} className="max-w-full justify-center">
+          <Touchable onPress={action.onPress} className="max-w-full justify-center py-2">
             <Text className={cn('font-extrabold text-sm', text)}>{action.label}</Text>
           </Touchable>
         )}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MODAL_ROLE } from '@/src/platform/modal-role';
 import { useReducedMotion } from '@/src/platform/reduced-motion';
 import { IconButton } from './IconButton';
+import { PinnedText } from './large-text';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
 
@@ -43,15 +44,21 @@ export function BottomSheet({ visible, title, onClose, children, footer }: Botto
           style={{ paddingBottom: bottom }}
         >
           <View className="flex-row items-center gap-3 px-5 pb-2 pt-4">
-            <Text variant="heading" role="heading" className="flex-1 text-xl">
-              {title}
-            </Text>
+            <PinnedText>
+              <Text variant="heading" role="heading" className="flex-1 text-xl">
+                {title}
+              </Text>
+            </PinnedText>
             <IconButton icon={X} label="Close" onPress={onClose} />
           </View>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-5 pb-5 pt-2">
             {children}
           </ScrollView>
-          {footer && <View className="gap-3 border-t border-border px-5 py-3">{footer}</View>}
+          {footer && (
+            <View className="gap-3 border-t border-border px-5 py-3">
+              <PinnedText>{footer}</PinnedText>
+            </View>
+          )}
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -30,9 +30,7 @@ export function CodeInput({ length, value, onChange, ...field }: CodeInputProps)
                 focused && place === cursor && 'border-brand',
               )}
             >
-              <Text variant="title" maxFontSizeMultiplier={1.5}>
-                {value[place]}
-              </Text>
+              <Text variant="title">{value[place]}</Text>
             </View>
           ))}
         </View>

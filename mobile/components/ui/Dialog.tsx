@@ -3,6 +3,7 @@ import { Modal, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { MODAL_ROLE } from '@/src/platform/modal-role';
+import { PinnedText } from './large-text';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
 
@@ -11,11 +12,13 @@ interface DialogProps {
   title: string;
   message?: string;
   onClose: () => void;
-  /** Details and buttons. For fields use a BottomSheet, which clears the keyboard. */
-  children: ReactNode;
+  /** Buttons, which stay in view while the rest scrolls. */
+  actions: ReactNode;
+  /** Details. For fields use a BottomSheet, which clears the keyboard. */
+  children?: ReactNode;
 }
 
-export function Dialog({ visible, title, message, onClose, children }: DialogProps) {
+export function Dialog({ visible, title, message, onClose, actions, children }: DialogProps) {
   const { top, bottom } = useSafeAreaInsets();
   if (!visible) return null;
   const content = (
@@ -27,13 +30,20 @@ export function Dialog({ visible, title, message, onClose, children }: DialogPro
     >
       <Scrim onPress={onClose} />
       <View className="w-full max-w-[420px] shrink overflow-hidden rounded-card border border-border bg-page">
-        <ScrollView contentContainerClassName="gap-3 p-6">
+        <ScrollView
+          // A browser's keyboard needs somewhere to stop before it can scroll text that has no control.
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          contentContainerClassName="gap-3 px-6 pb-1 pt-6"
+        >
           <Text variant="title" role="heading">
             {title}
           </Text>
-          {message ? <Text className="mb-2 text-secondary">{message}</Text> : null}
+          {message ? <Text className="text-secondary">{message}</Text> : null}
           {children}
         </ScrollView>
+        <View className="gap-3 px-6 pb-6 pt-3">
+          <PinnedText>{actions}</PinnedText>
+        </View>
       </View>
     </View>
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from './Button';
 import { Card } from './Card';
 import { IconDisc } from './IconDisc';
+import { useCramped } from './large-text';
 import { Text } from './Text';
 
 interface ErrorCardProps {
@@ -14,10 +15,11 @@ interface ErrorCardProps {
 }
 
 export function ErrorCard({ title = 'That did not load', message, onRetry, retrying }: ErrorCardProps) {
+  const cramped = useCramped();
   return (
     <Card role="alert" className="rounded-row border-wrong">
       <View className="flex-row gap-3">
-        <IconDisc icon={CircleAlert} tone="wrong" />
+        {!cramped && <IconDisc icon={CircleAlert} tone="wrong" />}
         <View className="flex-1 gap-0.5">
           <Text variant="strong">{title}</Text>
           <Text variant="hint">{message}</Text>

@@ -1,8 +1,9 @@
-import { useState, type Ref } from 'react';
+import { use, useState, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { cn } from '@/src/lib/cn';
 import { useColours } from '@/src/lib/theme';
 import { Field, type FieldProps } from './Field';
+import { MostTextScale } from './large-text';
 
 interface InputProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
@@ -18,7 +19,7 @@ export function Input({ label, hint, error, className, onFocus, onBlur, ...props
         placeholderTextColor={colours.secondary}
         selectionColor={colours.chart}
         textAlignVertical={props.multiline ? 'top' : 'center'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={use(MostTextScale)}
         {...props}
         onFocus={(event) => {
           setFocused(true);

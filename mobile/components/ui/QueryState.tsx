@@ -1,8 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { errorMessage } from '@/src/lib/api-error';
+import { ApiError, errorMessage } from '@/src/lib/api-error';
 import { EmptyState } from './EmptyState';
 import { ErrorCard } from './ErrorCard';
 import { SkeletonRows } from './Skeleton';
@@ -26,6 +27,10 @@ function Waiting({ query, skeleton }: Pick<QueryStateProps<unknown>, 'query' | '
         hint="Turn on mobile data or Wi-Fi, and this will load by itself."
       />
     );
+  }
+  if (query.error instanceof ApiError && query.error.status === 404) {
+    const hint = 'It has been withdrawn, or the link is wrong.';
+    return <EmptyState icon={SearchX} tone="neutral" title="This is not here" hint={hint} />;
   }
   if (query.error) return <ErrorCard message={errorMessage(query.error)} onRetry={() => query.refetch()} />;
   return (

@@ -6,6 +6,7 @@ import { cn } from '@/src/lib/cn';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { IconDisc } from './IconDisc';
+import { useCramped } from './large-text';
 import { Text } from './Text';
 import type { Tone } from './tones';
 
@@ -26,9 +27,10 @@ interface RowProps {
 }
 
 export function Row({ title, hint, icon, tone, leading, trailing, children, className, ...props }: RowProps) {
+  const cramped = useCramped();
   return (
     <Card {...props} className={cn('flex-row items-center rounded-row p-4', className)}>
-      {leading ?? (icon && <IconDisc icon={icon} tone={tone} />)}
+      {leading ?? (icon && !cramped && <IconDisc icon={icon} tone={tone} />)}
       <View className="flex-1 gap-0.5">
         <Text variant="strong">{title}</Text>
         {hint ? <Text variant="hint">{hint}</Text> : null}

@@ -23,12 +23,12 @@ export function Segmented<Value extends string>({ label, options, value, onChang
             aria-selected={selected}
             onPress={() => onChange(option.value)}
             className={cn(
-              'shrink grow items-center justify-center rounded-full px-3',
+              'shrink grow items-center justify-center rounded-full px-1',
               selected && 'bg-brand-from',
             )}
           >
             <Text
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={options.length > 3 ? 1.25 : 1.5}
               className={cn(
                 'text-center font-semibold text-sm',
                 selected ? 'text-on-fill' : 'text-secondary',

@@ -30,13 +30,22 @@ export function ConfirmHost() {
   const asked = useAsked();
   if (!asked) return null;
   return (
-    <Dialog visible title={asked.title} message={asked.message} onClose={dismissConfirm}>
-      <Button
-        label={asked.confirmLabel}
-        variant={asked.destructive ? 'danger' : 'primary'}
-        onPress={() => answer(true)}
-      />
-      <Button label={asked.cancelLabel ?? 'Cancel'} variant="secondary" onPress={dismissConfirm} />
-    </Dialog>
+    <Dialog
+      visible
+      title={asked.title}
+      message={asked.message}
+      onClose={dismissConfirm}
+      actions={
+        <>
+          {' '}
+          <Button
+            label={asked.confirmLabel}
+            variant={asked.destructive ? 'danger' : 'primary'}
+            onPress={() => answer(true)}
+          />
+          <Button label={asked.cancelLabel ?? 'Cancel'} variant="secondary" onPress={dismissConfirm} />
+        </>
+      }
+    />
   );
 }

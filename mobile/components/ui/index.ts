@@ -28,5 +28,6 @@ export { Toggle } from './Toggle';
 export { Touchable } from './Touchable';
 export { Skeleton, SkeletonRows } from './Skeleton';
 export { confirm, ConfirmHost, dismissConfirm } from './confirm';
+export { PinnedText, useCramped } from './large-text';
 export { TONES, type Tone } from './tones';
 export { toast } from '@/src/lib/toast';

@@ -1,6 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { Dimensions } from 'react-native';
+import { Screen } from '@/components/layout';
 import { renderScreen } from '@/testing';
-import { BottomSheet, Button, confirm, Segmented, Text, toast, Toggle } from '.';
+import { BottomSheet, Button, confirm, IconDisc, Row, Segmented, Text, toast, Toggle } from '.';
 
 const press = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
 
@@ -58,4 +61,25 @@ it('takes a toast away by itself', () => {
   act(() => jest.advanceTimersByTime(3000));
   expect(screen.queryByText('Saved.')).toBeNull();
   jest.useRealTimers();
+});
+
+it('lets content grow to 200%, and a footer only so far that it leaves room for it', () => {
+  renderScreen(
+    <Screen footer={<Button label="Next" />}>
+      <Text>Content</Text>
+    </Screen>,
+  );
+  const mostScaleOf = (text) => screen.getByText(text).props.maxFontSizeMultiplier;
+  expect(['Content', 'Next'].map(mostScaleOf)).toEqual([2, 1.4]);
+});
+
+it.each([
+  [360, 1.3, 1],
+  [360, 2, 0],
+  [820, 2, 1],
+])('gives a row %d wide at text scale %d this many icons: %d', (width, fontScale, icons) => {
+  const window = jest.spyOn(Dimensions, 'get').mockReturnValue({ width, fontScale, height: 640, scale: 2 });
+  renderScreen(<Row icon={Trophy} title="Ranking" />);
+  window.mockRestore();
+  expect(screen.UNSAFE_queryAllByType(IconDisc)).toHaveLength(icons);
 });

@@ -41,6 +41,13 @@
     border-color: rgb(var(--outline));
   }
 }
+/* At large text an option can be taller than its pane, and its letter and mark must stay in sight. */
+@container (width < 16em) {
+  .option > :is(.disc, .icon) {
+    position: sticky;
+    inset-block: 8px;
+  }
+}
 .option > .icon {
   color: rgb(var(--accent));
 }

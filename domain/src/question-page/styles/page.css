@@ -11,11 +11,13 @@
   display: none !important;
 }
 .page {
+  /* Large text needs less leading, and a small screen needs the lines. */
+  --tighter: calc(0.2 * max(0, var(--scale, 1) - 1));
   height: 100%;
   container-type: inline-size;
   color: rgb(var(--text));
   font:
-    calc(16px * var(--scale, 1)) / 1.55 Question,
+    calc(16px * var(--scale, 1)) / calc(1.55 - var(--tighter)) Question,
     system-ui,
     sans-serif;
   -webkit-text-size-adjust: none;
@@ -83,7 +85,7 @@ button[aria-disabled='true'] {
   max-height: 44%;
   background: rgb(var(--card));
   font-size: 0.9375em;
-  line-height: 1.65;
+  line-height: calc(1.65 - 1.5 * var(--tighter));
 }
 .passage .column {
   padding-block: 12px;

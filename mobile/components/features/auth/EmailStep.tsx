@@ -4,7 +4,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Timer from 'lucide-react-native/icons/timer';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Controller, useForm } from 'react-hook-form';
-import { Image, View } from 'react-native';
+import { Image, useWindowDimensions, View } from 'react-native';
 import logo from '@/assets/logo.png';
 import { Screen } from '@/components/layout';
 import { Banner, Button, IconDisc, Input, Text } from '@/components/ui';
@@ -20,6 +20,9 @@ const PROMISES = [
   { icon: WifiOff, text: 'Tests carry on without a signal' },
 ];
 
+/** From this width the form stands under the headline, not a tall screen away from it. */
+const TABLET_WIDTH = 600;
+
 interface EmailStepProps {
   initialEmail: string;
   onSent: (email: string) => void;
@@ -27,6 +30,7 @@ interface EmailStepProps {
 
 export function EmailStep({ initialEmail, onSent }: EmailStepProps) {
   const expired = useSession((state) => state.expired);
+  const tablet = useWindowDimensions().width >= TABLET_WIDTH;
   const sendCode = useEmailSignIn();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(signInByEmail.body),
@@ -36,37 +40,36 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps) {
     if (!sendCode.isPending) sendCode.mutate({ email }, { onSuccess: () => onSent(email) });
   });
 
-  return (
-    <Screen
-      className="max-w-[480px] gap-6"
-      footer={
-        <View className="w-full max-w-[440px] gap-3 self-center">
-          {sendCode.isError && <Banner tone="wrong" message={errorMessage(sendCode.error)} />}
-          <Controller
-            control={control}
-            name="email"
-            render={({ field, fieldState }) => (
-              <Input
-                label="E-mail address"
-                placeholder="name@example.com"
-                inputMode="email"
-                autoComplete="email"
-                autoCapitalize="none"
-                autoCorrect={false}
-                returnKeyType="send"
-                ref={field.ref}
-                value={field.value}
-                onChangeText={field.onChange}
-                onSubmitEditing={() => void submit()}
-                error={fieldState.error?.message}
-              />
-            )}
+  const form = (
+    <View className="w-full max-w-[440px] gap-3 self-center">
+      {sendCode.isError && <Banner tone="wrong" message={errorMessage(sendCode.error)} />}
+      <Controller
+        control={control}
+        name="email"
+        render={({ field, fieldState }) => (
+          <Input
+            label="E-mail address"
+            placeholder="name@example.com"
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="send"
+            ref={field.ref}
+            value={field.value}
+            onChangeText={field.onChange}
+            onSubmitEditing={() => void submit()}
+            error={fieldState.error?.message}
           />
-          <Button label="Send me a code" loading={sendCode.isPending} onPress={() => void submit()} />
-          <AppleButton />
-        </View>
-      }
-    >
+        )}
+      />
+      <Button label="Send me a code" loading={sendCode.isPending} onPress={() => void submit()} />
+      <AppleButton />
+    </View>
+  );
+
+  return (
+    <Screen className="max-w-[480px] gap-6" footer={!tablet && form}>
       <View className="flex-row items-center gap-3">
         <Image aria-hidden source={logo} style={{ width: 40, height: 40 }} />
         <Text variant="heading">MBA Prep</Text>
@@ -90,6 +93,7 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps) {
             </View>
           ))}
         </View>
+        {tablet && form}
       </View>
     </Screen>
   );

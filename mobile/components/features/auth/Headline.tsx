@@ -4,7 +4,7 @@ import { Text } from '@/components/ui';
 export function Headline({ title, hint }: { title: string; hint: string }) {
   return (
     <View className="gap-2">
-      <Text variant="display" role="heading" maxFontSizeMultiplier={1.4}>
+      <Text variant="display" role="heading">
         {title}
       </Text>
       <Text className="text-secondary">{hint}</Text>

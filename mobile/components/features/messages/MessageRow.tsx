@@ -7,7 +7,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Tag from 'lucide-react-native/icons/tag';
 import { View } from 'react-native';
-import { Card, Icon, IconDisc, Text } from '@/components/ui';
+import { Card, Icon, IconDisc, Text, useCramped } from '@/components/ui';
 import type { Tone } from '@/components/ui/tones';
 import { cn } from '@/src/lib/cn';
 import { openLink } from '@/src/lib/navigation';
@@ -21,6 +21,7 @@ const LOOKS: Record<MessageType, { icon: LucideIcon; tone: Tone }> = {
 
 export function MessageRow({ message }: { message: Message }) {
   const { id, type, title, body, read } = message;
+  const cramped = useCramped();
   const link = linkOf(message);
   const sentAt = Date.parse(message.sentAt);
   const origin = `${MESSAGE_TYPE_NAMES[type]} · ${formatIndianDay(sentAt, 'd MMM')}, ${indianClock(sentAt)}`;
@@ -36,7 +37,7 @@ export function MessageRow({ message }: { message: Message }) {
       onPress={open}
       className={cn('mb-3 flex-row items-start rounded-row p-4', read ? 'bg-page' : 'border-brand')}
     >
-      <IconDisc {...LOOKS[type]} />
+      {!cramped && <IconDisc {...LOOKS[type]} />}
       <View className="flex-1 gap-1">
         <View className="flex-row gap-2">
           <Text variant="strong" className={cn('flex-1', !read && 'font-extrabold')}>

@@ -46,7 +46,7 @@ function Legend({ states }: { states: PaletteState[] }) {
           accessible
           role="listitem"
           aria-label={`${STATE_NAMES[state]}: ${countOf(states, state)}`}
-          className="min-w-[50%] flex-row items-center gap-2"
+          className="min-w-[50%] max-w-full flex-row items-center gap-2"
         >
           <PaletteTile small state={state} figure={countOf(states, state)} />
           <Text variant="caption" className="shrink">

@@ -9,7 +9,7 @@ import TimerIcon from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { Icon, Text, type Tone, TONES, Touchable } from '@/components/ui';
+import { Icon, Text, type Tone, TONES, Touchable, useCramped } from '@/components/ui';
 import { cn } from '@/src/lib/cn';
 import { useAppNavigation } from '@/src/lib/navigation';
 import { useRunningAttempts } from '@/src/services/attempts';
@@ -40,13 +40,14 @@ const CUT_SHORT: StripProps['look'] = { ...SCORED, tone: 'warning', icon: Circle
 
 function Strip({ attemptId, title, children, look: { tone, icon, action, route } }: StripProps) {
   const navigation = useAppNavigation();
+  const cramped = useCramped();
   const { tint, text, colour } = TONES[tone];
   return (
     <Touchable
       onPress={() => navigation.navigate(route, { attemptId })}
       className={cn('flex-row items-center gap-3 rounded-panel px-4 py-1.5', tint)}
     >
-      <Icon icon={icon} colour={colour} />
+      {!cramped && <Icon icon={icon} colour={colour} />}
       <View className="flex-1">
         <Text numberOfLines={1} maxFontSizeMultiplier={1.3} className="font-semibold text-sm">
           {title}

@@ -1,5 +1,5 @@
 import { summaryOf } from '@mba/domain/palette';
-import { Banner, Button, Dialog } from '@/components/ui';
+import { Banner, Button, Dialog, Text } from '@/components/ui';
 import { AnswerSummary } from './AnswerSummary';
 import { useAttempt, useSections } from './use-attempt';
 
@@ -19,15 +19,20 @@ export function SubmitDialog({ attemptId, onSubmit, onClose }: SubmitDialogProps
     <Dialog
       visible
       title="Submit the test?"
-      message={`You have answered ${answered} of ${total}. Answers cannot change after this.`}
       onClose={onClose}
+      actions={
+        <>
+          {' '}
+          <Button label="Submit test" onPress={onSubmit} />
+          <Button label="Keep going" variant="secondary" size="sm" onPress={onClose} />
+        </>
+      }
     >
       {sectionsAhead && (
         <Banner tone="warning" message="This ends the whole test, with the sections still to come." />
       )}
+      <Text className="text-secondary">{`You have answered ${answered} of ${total}. Answers cannot change after this.`}</Text>
       <AnswerSummary attemptId={attemptId} />
-      <Button label="Submit test" onPress={onSubmit} />
-      <Button label="Keep going" variant="secondary" size="sm" onPress={onClose} />
     </Dialog>
   );
 }

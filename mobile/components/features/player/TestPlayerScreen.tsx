@@ -1,7 +1,8 @@
 import { phaseOf } from '@mba/domain/sitting';
 import { useEffect } from 'react';
+import { QUESTION_SHAPE } from '@/components/features/question/QuestionSkeleton';
 import { Screen, ScreenHeader } from '@/components/layout';
-import { ErrorCard, SkeletonRows } from '@/components/ui';
+import { ErrorCard } from '@/components/ui';
 import { useAppNavigation } from '@/src/lib/navigation';
 import type { Routes } from '@/src/lib/routes';
 import { errorMessage } from '@/src/services/api';
@@ -39,7 +40,7 @@ export function TestPlayerScreen({ attemptId }: Routes['TestPlayer']) {
           retrying={opening.isFetching}
         />
       ) : (
-        <SkeletonRows />
+        QUESTION_SHAPE
       )}
     </Screen>
   );

@@ -31,7 +31,10 @@ export function ContinueCard({ topics }: { topics: Topic[] }) {
         <Text variant="heading" maxFontSizeMultiplier={1.4} className="text-on-fill">
           {topic.name}
         </Text>
-        <Text className="text-sm text-on-fill">{`${SECTION_NAMES[topic.section]} · ${doneText(topic)}`}</Text>
+        <Text
+          maxFontSizeMultiplier={1.5}
+          className="text-sm text-on-fill"
+        >{`${SECTION_NAMES[topic.section]} · ${doneText(topic)}`}</Text>
       </View>
       <View className="h-12 w-12 items-center justify-center rounded-full bg-page">
         <Icon icon={Play} colour="brand" filled />

@@ -3,6 +3,8 @@ import { formatIndianDay, startOfIndianDay } from '@mba/domain/india-time';
 import Lock from 'lucide-react-native/icons/lock';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState } from 'react';
+import { QUESTION_SHAPE } from '@/components/features/question/QuestionSkeleton';
+import { counted } from '@/components/features/tests/wording';
 import { Banner, EmptyState, QueryState } from '@/components/ui';
 import { goHome, useAppNavigation } from '@/src/lib/navigation';
 import { useDuePages, useNotebook } from '@/src/services/practice';
@@ -10,7 +12,6 @@ import { answerJobs } from '@/src/services/practice-outbox';
 import { serverNow } from '@/src/services/server-clock';
 import { joinPages, nextInOrder } from './next-sitting';
 import { Sitting } from './Sitting';
-import { counted } from './wording';
 
 const HOW_IT_WORKS =
   'A question that you miss in practice or a test comes back after 1, 3 and 7 days. Three right answers in a row clear it.';
@@ -71,7 +72,9 @@ export function NotebookScreen() {
       questions={nextInOrder(held, [...covered, ...unsent])}
       more={more}
     >
-      <QueryState query={query}>{() => <NothingDue notebook={notebook} />}</QueryState>
+      <QueryState query={query} skeleton={QUESTION_SHAPE}>
+        {() => <NothingDue notebook={notebook} />}
+      </QueryState>
     </Sitting>
   );
 }

@@ -6,6 +6,7 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { View } from 'react-native';
+import { counted } from '@/components/features/tests/wording';
 import { Screen } from '@/components/layout';
 import { Badge, QueryState, Row, Text } from '@/components/ui';
 import { useAppNavigation } from '@/src/lib/navigation';
@@ -13,7 +14,6 @@ import { useDuePages, useNotebook, useTopics } from '@/src/services/practice';
 import { ContinueCard } from './ContinueCard';
 import { DoneBar, doneText } from './TopicProgress';
 import { UnsentAnswers } from './UnsentAnswers';
-import { counted } from './wording';
 import { WorkOnNext } from './WorkOnNext';
 
 const SECTION_LOOKS = {

@@ -3,6 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
+import { QUESTION_SHAPE } from '@/components/features/question/QuestionSkeleton';
 import { EmptyState, IconButton, QueryState } from '@/components/ui';
 import { goHome, useAppNavigation } from '@/src/lib/navigation';
 import type { Routes } from '@/src/lib/routes';
@@ -78,7 +79,9 @@ function TopicPractice({ topicId }: Routes['PracticeTopic']) {
           />
         }
       >
-        <QueryState query={query}>{() => empty}</QueryState>
+        <QueryState query={query} skeleton={QUESTION_SHAPE}>
+          {() => empty}
+        </QueryState>
       </Sitting>
       {filtering && <FilterSheet filter={filter} onApply={applyFilter} onClose={() => setFiltering(false)} />}
     </>

@@ -1,5 +1,6 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { QUESTION_SHAPE } from '@/components/features/question/QuestionSkeleton';
 import { Screen, ScreenHeader } from '@/components/layout';
 import { EmptyState, QueryState } from '@/components/ui';
 import { ApiError } from '@/src/lib/api-error';
@@ -42,7 +43,9 @@ export function SharedQuestionScreen({ questionId }: Routes['SharedQuestion']) {
   }
   return (
     <Sitting key={questionId} title="Question" questions={joinPages(query.data && [query.data])}>
-      <QueryState query={query}>{() => null}</QueryState>
+      <QueryState query={query} skeleton={QUESTION_SHAPE}>
+        {() => null}
+      </QueryState>
     </Sitting>
   );
 }

@@ -1,7 +1,9 @@
+import { SECOND } from '@mba/domain/india-time';
 import type { PracticeQuestion, PracticeQuestions } from '@mba/domain/api/practice';
 import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { QuestionView } from '@/components/features/question/QuestionView';
+import { spanText } from '@/components/features/tests/wording';
 import { Screen, ScreenHeader } from '@/components/layout';
 import { useAppNavigation } from '@/src/lib/navigation';
 import { usePracticeImages } from '@/src/stores/practice-images';
@@ -10,7 +12,7 @@ import { SittingFooter } from './SittingFooter';
 import { SittingProgress } from './SittingProgress';
 import { SittingSummary, type MoreAction } from './SittingSummary';
 import { useSitting, type SittingState } from './useSitting';
-import { DIFFICULTY_NAMES, spellSeconds } from './wording';
+import { DIFFICULTY_NAMES } from './wording';
 
 interface SittingProps {
   title: string;
@@ -53,7 +55,9 @@ function Page({ sitting, question }: { sitting: SittingState; question: Practice
       heading={[number, DIFFICULTY_NAMES[question.difficulty]].filter(Boolean).join(' · ')}
       upcoming={next && !next.locked ? [{ ...next, set: setOf(next) }] : []}
       chosenIndex={outcome?.chosenIndex ?? null}
-      reveal={outcome && { correctIndex, explanation, facts: [`Your time ${spellSeconds(outcome.seconds)}`] }}
+      reveal={
+        outcome && { correctIndex, explanation, facts: [`Your time ${spanText(outcome.seconds * SECOND)}`] }
+      }
       revealOnChoice={outcome ? undefined : { correctIndex, explanation }}
       onChoose={choose}
     />

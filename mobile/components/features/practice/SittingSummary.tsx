@@ -1,3 +1,4 @@
+import { SECOND } from '@mba/domain/india-time';
 import { accuracyOf, formatAccuracy, isWeak } from '@mba/domain/marking';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
@@ -7,12 +8,12 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Figure } from '@/components/features/tests/Figure';
+import { counted, spanText } from '@/components/features/tests/wording';
 import { Screen } from '@/components/layout';
 import { Banner, Button, Card, Icon, Text, TONES, Touchable } from '@/components/ui';
 import { cn } from '@/src/lib/cn';
 import { UnsentAnswers } from './UnsentAnswers';
 import type { SittingState } from './useSitting';
-import { counted, spellSeconds } from './wording';
 
 export interface MoreAction {
   label: string;
@@ -90,8 +91,8 @@ export function SittingSummary({ header, sitting, more, onDone }: SittingSummary
         {attempted > 0 && (
           <View className="flex-row flex-wrap gap-3 border-t border-border pt-4">
             <Figure label="Accuracy" value={formatAccuracy(accuracyOf(correct, attempted))} />
-            <Figure label="Time" value={spellSeconds(seconds)} />
-            <Figure label="Average" value={spellSeconds(Math.round(seconds / attempted))} />
+            <Figure label="Time" value={spanText(seconds * SECOND)} />
+            <Figure label="Average" value={spanText((seconds * SECOND) / attempted)} />
           </View>
         )}
       </Card>

@@ -29,7 +29,7 @@ export function TopicRow({ topic }: { topic: Topic }) {
       onPress={() => navigation.navigate('PracticeTopic', { topicId })}
     >
       <Text variant="hint">{figures.join(' · ')}</Text>
-      <View className="flex-row items-center gap-3">
+      <View className="mt-0.5 flex-row items-center gap-3">
         <DoneBar {...topic} className="my-2 flex-1" />
         {isWeak(topic) && <WeakBadge />}
       </View>

@@ -1,8 +1,8 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { counted } from '@/components/features/tests/wording';
 import { Banner } from '@/components/ui';
 import { useOnline } from '@/src/services/connectivity';
 import { answerJobs } from '@/src/services/practice-outbox';
-import { counted } from './wording';
 
 /** Online, the newest answer is always on its way for a moment, which is not worth a banner. */
 export function UnsentAnswers() {

@@ -11,12 +11,15 @@ function Suggestion({ topic }: { topic: Topic }) {
   const { id: topicId, name, testId, correct, attempted, accuracy } = topic;
   return (
     <Card className="rounded-row p-4">
-      <View className="flex-row gap-2">
-        <View className="flex-1 gap-0.5">
-          <Text variant="strong">{name}</Text>
-          <Text variant="hint">{`${correct} of ${attempted} right · ${formatAccuracy(accuracy)}`}</Text>
+      <View className="gap-0.5">
+        <Text variant="strong">{name}</Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text
+            variant="hint"
+            className="shrink"
+          >{`${correct} of ${attempted} right · ${formatAccuracy(accuracy)}`}</Text>
+          {isWeak(topic) && <WeakBadge />}
         </View>
-        {isWeak(topic) && <WeakBadge />}
       </View>
       <View className="flex-row flex-wrap gap-2">
         {topic.total > 0 && (

@@ -4,11 +4,6 @@ import { plainText } from '@mba/domain/render/plain-text';
 
 export const DIFFICULTY_NAMES: Record<string, string> = { 1: 'Easy', 2: 'Medium', 3: 'Hard' };
 
-export const counted = (count: number, thing: string) => `${count} ${thing}${count === 1 ? '' : 's'}`;
-
-export const spellSeconds = (seconds: number) =>
-  seconds < 60 ? `${seconds} s` : `${Math.floor(seconds / 60)} min ${seconds % 60} s`;
-
 const clipped = (text: string, most: number) => {
   const characters = [...text];
   return characters.length > most ? `${characters.slice(0, most).join('')}…` : text;

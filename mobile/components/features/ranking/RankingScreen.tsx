@@ -83,10 +83,13 @@ export function RankingScreen() {
         refreshing={pulled}
         onRefresh={refresh}
       />
-      <Dialog visible={explainingPrivacy} title="This profile is private" onClose={closeExplanation}>
-        <Text variant="hint">This aspirant is ranked, but does not share a name or a study pattern.</Text>
-        <Button label="OK" variant="secondary" onPress={closeExplanation} />
-      </Dialog>
+      <Dialog
+        visible={explainingPrivacy}
+        title="This profile is private"
+        message="This aspirant is ranked, but does not share a name or a study pattern."
+        onClose={closeExplanation}
+        actions={<Button label="OK" variant="secondary" onPress={closeExplanation} />}
+      />
     </Screen>
   );
 }

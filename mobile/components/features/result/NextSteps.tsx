@@ -4,7 +4,6 @@ import { weakestSection } from '@mba/domain/result-reading';
 import { canStart, nextLiveOpening } from '@mba/domain/test-phase';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { View } from 'react-native';
 import { marksText, whenText } from '@/components/features/tests/wording';
@@ -12,7 +11,6 @@ import { Row, Text } from '@/components/ui';
 import { goHome, useAppNavigation } from '@/src/lib/navigation';
 import type { Result } from '@/src/services/results';
 import { useNow } from '@/src/services/server-clock';
-import { summaryText } from './summary';
 
 export function NextSteps({ result }: { result: Result }) {
   const navigation = useAppNavigation();
@@ -49,12 +47,6 @@ export function NextSteps({ result }: { result: Result }) {
           onPress={() => navigation.navigate('TestLobby', { testId: test.id }, { pop: true })}
         />
       )}
-      <Row
-        icon={MessagesSquare}
-        title="Share to the wall"
-        hint="Your totals only, never your answers"
-        onPress={() => navigation.navigate('Compose', { text: summaryText(result) })}
-      />
       <Row
         icon={ClipboardList}
         title="Pick another test"

@@ -1,5 +1,6 @@
 import { isGoodResult } from '@mba/domain/result-reading';
 import BookOpenCheck from 'lucide-react-native/icons/book-open-check';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { View } from 'react-native';
 import { SubmissionGate } from '@/components/features/player/SubmissionGate';
@@ -25,7 +26,7 @@ async function share(result: Result) {
     const outcome = await shareText('MBA Prep result', summaryText(result));
     if (outcome === 'copied') toast.success('Summary copied. Paste it anywhere.');
   } catch {
-    toast.error('Sharing did not open. You can still share to the wall, further down.');
+    toast.error('Sharing did not open. You can still share to the wall.');
   }
 }
 
@@ -37,6 +38,13 @@ function Report({ result }: { result: Result }) {
       <Hero result={result} />
       <Notices result={result} />
       <Totals result={result} />
+      <Button
+        label="Share to the wall"
+        icon={MessagesSquare}
+        variant="secondary"
+        size="sm"
+        onPress={() => navigation.navigate('Compose', { text: summaryText(result) })}
+      />
       {analysis && (
         <Standing analysis={analysis} score={totalsOf(result).score} final={test.status === 'PUBLISHED'} />
       )}

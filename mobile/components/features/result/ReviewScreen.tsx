@@ -4,7 +4,8 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { QUESTION_SHAPE } from '@/components/features/question/QuestionSkeleton';
 import { QuestionView } from '@/components/features/question/QuestionView';
 import { Screen, ScreenHeader } from '@/components/layout';
 import { Button, EmptyState, IconButton, QueryState, Segmented } from '@/components/ui';
@@ -75,7 +76,7 @@ function Solutions({ review, ...opened }: { review: Review } & Omit<Routes['Revi
               label="Ask on wall"
               variant="secondary"
               size="sm"
-              className="flex-1"
+              className="shrink grow"
               onPress={() =>
                 navigation.navigate('Compose', { questionId: current.id, sectionTag: current.section })
               }
@@ -83,7 +84,7 @@ function Solutions({ review, ...opened }: { review: Review } & Omit<Routes['Revi
             <Button
               label={next ? 'Next' : 'Done'}
               size="sm"
-              className="flex-1"
+              className="grow-[2]"
               onPress={() => (next ? setQuestionId(next.id) : navigation.goBack())}
             />
           </View>
@@ -107,11 +108,13 @@ function Solutions({ review, ...opened }: { review: Review } & Omit<Routes['Revi
           upcoming={[next, previous].flatMap((near) => (near ? [withSet(near)] : []))}
         />
       ) : (
-        <EmptyState
-          icon={CircleCheck}
-          title={WHEN_EMPTY[filter]}
-          action={{ label: 'Show all questions', onPress: () => changeFilter('all') }}
-        />
+        <ScrollView>
+          <EmptyState
+            icon={CircleCheck}
+            title={WHEN_EMPTY[filter]}
+            action={{ label: 'Show all questions', onPress: () => changeFilter('all') }}
+          />
+        </ScrollView>
       )}
       {jumping && (
         <JumpList
@@ -130,7 +133,9 @@ export function ReviewScreen({ attemptId, ...opened }: Routes['Review']) {
   if (query.data) return <Solutions review={query.data} {...opened} />;
   return (
     <Screen header={<ScreenHeader title="Solutions" />}>
-      <QueryState query={query}>{() => null}</QueryState>
+      <QueryState query={query} skeleton={QUESTION_SHAPE}>
+        {() => null}
+      </QueryState>
     </Screen>
   );
 }

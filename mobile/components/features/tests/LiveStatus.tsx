@@ -7,7 +7,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Radio from 'lucide-react-native/icons/radio';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { View } from 'react-native';
-import { BrandFill, Icon, Text, TONES, Touchable, type Tone } from '@/components/ui';
+import { BrandFill, Icon, Text, TONES, Touchable, type Tone, useCramped, Skeleton } from '@/components/ui';
 import { cn } from '@/src/lib/cn';
 import { goHome, useAppNavigation } from '@/src/lib/navigation';
 import { useLocalAttempt } from '@/src/services/attempts';
@@ -49,8 +49,12 @@ function stripFor(headline: LiveHeadline, now: number): Strip {
 export function LiveStatus() {
   const navigation = useAppNavigation();
   const now = useNow();
-  const headline = liveHeadline(useLiveToday().data?.items ?? [], now);
+  const cramped = useCramped();
+  const today = useLiveToday();
+  const headline = liveHeadline(today.data?.items ?? [], now);
   const local = useLocalAttempt(headline?.test?.id ?? '');
+  // It keeps the strip's place, so that the tabs below do not move from under a thumb.
+  if (today.isLoading) return <Skeleton className="h-[52px] rounded-panel" />;
   // The player's banner, just below, offers Resume for every running test.
   if (!headline || headline.phase === 'running' || local) return null;
 
@@ -74,7 +78,7 @@ export function LiveStatus() {
       className={cn('flex-row items-center gap-3 rounded-panel px-4 py-2', tone && TONES[tone].tint)}
     >
       {!tone && <BrandFill radius={16} />}
-      <Icon icon={icon} colour={colour} size={22} />
+      {!cramped && <Icon icon={icon} colour={colour} size={22} />}
       <View className="flex-1">
         <Text maxFontSizeMultiplier={1.3} className={cn('font-extrabold text-sm', onFill)}>
           {title}

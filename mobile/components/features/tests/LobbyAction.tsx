@@ -26,7 +26,7 @@ function windowNote(test: Test, now: number): string | null {
 
 function Note({ children }: { children: string | null }) {
   return children ? (
-    <Text variant="hint" maxFontSizeMultiplier={1.5} className="text-center">
+    <Text variant="hint" className="text-center">
       {children}
     </Text>
   ) : null;

@@ -22,7 +22,7 @@ function Lobby({ test }: { test: Test }) {
   return (
     <>
       <View className="gap-2">
-        <Text variant="title" role="heading" maxFontSizeMultiplier={1.5} className="text-3xl">
+        <Text variant="title" role="heading" className="text-3xl">
           {test.title}
         </Text>
         <View className="flex-row flex-wrap gap-2">

@@ -111,6 +111,22 @@ describe('the lobby', () => {
     openLobby(aTest({ attempts: [aSummary()] }));
     fireEvent.press(await button('Retake'));
     expect(await screen.findByText('A test can be taken at most 100 times.')).toBeOnTheScreen();
+    expect(fakeApi.calls(startAttempt)).toHaveLength(1);
+  });
+
+  it('asks a busy server once more before it says that the start failed', async () => {
+    fakeApi.on(startAttempt, refusal(503, 'The server is busy.'));
+    openLobby(aTest());
+    fireEvent.press(await button('Start'));
+    await screen.findByText('The server is busy.');
+    expect(fakeApi.calls(startAttempt)).toHaveLength(2);
+  });
+
+  it('offers no Retry for a test that does not exist', async () => {
+    fakeApi.on(getTest, refusal(404, 'There is no such test.'));
+    renderScreen(<TestLobbyScreen testId="gone" />);
+    await screen.findByText('This is not here');
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
   });
 });
 

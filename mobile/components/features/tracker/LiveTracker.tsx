@@ -4,7 +4,7 @@ import { formatPercentile } from '@mba/domain/percentile';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { Fragment } from 'react';
 import { View } from 'react-native';
-import { counted } from '@/components/features/practice/wording';
+import { counted, marksText } from '@/components/features/tests/wording';
 import { EmptyState, QueryState, Row, Text } from '@/components/ui';
 import { goHome, useAppNavigation } from '@/src/lib/navigation';
 import { useLiveResults } from '@/src/services/tracker';
@@ -19,7 +19,7 @@ function Day({ result }: { result: LiveResult }) {
   return (
     <Row
       title={formatIndianDay(openedAt(result), 'EEEE, d MMM')}
-      hint={`Score ${score} · percentile ${percentile === null ? 'pending' : formatPercentile(percentile)}`}
+      hint={`Score ${marksText(score)} · percentile ${percentile === null ? 'pending' : formatPercentile(percentile)}`}
       onPress={() => navigation.navigate('Result', { attemptId })}
     />
   );
@@ -31,7 +31,7 @@ function Results({ results }: { results: LiveResult[] }) {
   const range = scoreRange(results.map(({ score }) => score));
   return (
     <>
-      <DayChart title="Score" readings={readings('score')} range={range} colour="chart" format={String} />
+      <DayChart title="Score" readings={readings('score')} range={range} colour="chart" format={marksText} />
       <DayChart
         title="Percentile"
         readings={readings('percentile')}

@@ -20,7 +20,7 @@ export function Byline({ of: { authorName, authorRole, createdAt, edited }, noun
       <Avatar name={authorName} size={36} ringed={authorRole === 'expert'} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="strong" numberOfLines={1} className="max-w-full text-sm">
+          <Text variant="strong" className="max-w-full text-sm">
             {authorName}
           </Text>
           {authorRole === 'expert' && (
