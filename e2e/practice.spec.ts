@@ -118,7 +118,7 @@ test('the Tracker follows answers and attempts made on another phone', async ({ 
   await page.getByRole('tab', { name: 'Live' }).click();
   await expect(page.getByText('No live tests yet')).toBeVisible();
   await takeTest(server, user, (await addTest(server, { kind: 'LIVE' })).id, 0, 2);
-  await expect(page.getByText('Score -2 · percentile pending')).toBeVisible({ timeout: 5000 });
+  await expect(page.getByText('Score −2 · percentile pending')).toBeVisible({ timeout: 5000 });
   await expectAccessible(page);
 });
 
