@@ -82,7 +82,7 @@ export function Screen({
         )}
         {footer && (
           <View className="border-t border-border" style={{ paddingBottom: covered }}>
-            <View className={cn(column, 'gap-3 px-5 py-3')}>
+            <View className={cn(column, 'gap-3 px-5 py-3', wide && 'max-w-[760px]')}>
               <PinnedText>{footer}</PinnedText>
             </View>
           </View>
