@@ -31,6 +31,8 @@ test('a switch to dark mode paints each open screen as if it had opened dark', a
   server,
   openApp,
 }) => {
+  // It loads thirty pages.
+  test.slow();
   const user = await server.signIn(EMAIL);
   const { postId } = await addCommunity(server, user);
   const live = await addTest(server, { kind: 'LIVE' });
