@@ -1,0 +1,1 @@
+CREATE INDEX "users_experts_index" ON "users" USING btree ("email") WHERE role = 'expert';
