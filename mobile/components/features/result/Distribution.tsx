@@ -9,6 +9,8 @@ import { useColours, withOpacity } from '@/src/lib/theme';
 const MOST_BARS = 14;
 const HEIGHT = 112;
 const STUB = 3;
+/** The share of the width that keeps the middle of the user's label from either end. */
+const LABEL_MARGIN = 0.07;
 
 interface DistributionProps {
   analysis: Analysis;
@@ -23,6 +25,8 @@ export function Distribution({ analysis: { distribution, maxScore }, score }: Di
   const tallest = Math.max(1, ...bands.map(({ takers }) => takers));
   const heightOf = (takers: number) => (takers === 0 ? 0 : STUB + ((HEIGHT - STUB) * takers) / tallest);
   const across = (place: number) => `${(100 * place) / bands.length}%` as const;
+  const margin = LABEL_MARGIN * bands.length;
+  const labelPlace = Math.min(Math.max(own + 0.5, margin), bands.length - margin);
   const fillOf = (place: number) => {
     if (place === own) return colours.brand;
     return place < own ? withOpacity(colours.chart, 0.4) : colours.chartMuted;
@@ -42,7 +46,7 @@ export function Distribution({ analysis: { distribution, maxScore }, score }: Di
       aria-label={`Takers by score. You scored ${marksText(score)}. ${spoken.join('; ')}.`}
     >
       <View className="h-7">
-        <View className="absolute -ml-12 w-24 items-center" style={{ left: across(own + 0.5) }}>
+        <View className="absolute -ml-12 w-24 items-center" style={{ left: across(labelPlace) }}>
           <View className="rounded-full bg-brand px-2 py-0.5">
             <Text maxFontSizeMultiplier={1.2} className="font-extrabold text-xs text-on-fill">
               You {marksText(score)}
