@@ -59,7 +59,7 @@ async function tour(page: Page, { core, http }: App) {
   await answer(page, 2);
   await nextQuestion(page);
   await answer(page, 1);
-  await shoot(page, 'player', 'Question 2 of');
+  await shoot(page, 'player', 'All 2 answers saved');
 }
 
 await build('app');
