@@ -31,10 +31,12 @@ export async function httpServer(
   routes: Route[],
   sites: { app?: string; admin?: string },
 ): Promise<FastifyInstance> {
+  const logsRequests = core.settings.logLevel === 'debug';
   const app = fastify({
     loggerInstance: core.log as FastifyBaseLogger,
     // A line for each request would cost a fifth of the rate at the evening rush.
-    logController: new LogController({ disableRequestLogging: core.settings.logLevel !== 'debug' }),
+    logController: new LogController({ disableRequestLogging: !logsRequests }),
+    childLoggerFactory: (logger, bindings) => (logsRequests ? logger.child(bindings) : logger),
     bodyLimit: LIMITS.requestBytes,
     requestTimeout: 120_000,
     frameworkErrors: sendError,

@@ -50,8 +50,7 @@ export interface Writes {
 }
 
 const DIVISION_BY_ZERO = '22012';
-const added = (column: string) =>
-  `array(select held + more from unnest(test_figures.${column}, addition.${column}) as cells(held, more))`;
+const added = (column: string) => `array(select unnest(test_figures.${column}) + unnest(addition.${column}))`;
 
 // Each column of the new rows comes as lines of text, which both sides handle several times faster than JSON.
 const lines = <Row>(rows: Row[], cell: (row: Row) => string | number | null) => rows.map(cell).join('\n');
