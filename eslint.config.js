@@ -39,6 +39,19 @@ export default defineConfig(
   },
   { files: ['{mobile,console}/**/*.{ts,tsx}'], ...reactHooks.configs.flat.recommended },
   {
+    files: ['mobile/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          // Note and Strip put their children in a Text.
+          selector: `:matches(JSXFragment, JSXElement[openingElement.name.name!=/^(Text|Note|Strip)$/]) > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal/])`,
+          message: 'A phone shows no text outside <Text>, though a browser does.',
+        },
+      ],
+    },
+  },
+  {
     // Tools that read their settings with require(), and Jest's hoisted mocks.
     files: ['mobile/*.js', 'mobile/**/*.test.*', 'mobile/**/testing/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },

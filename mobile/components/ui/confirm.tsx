@@ -37,7 +37,6 @@ export function ConfirmHost() {
       onClose={dismissConfirm}
       actions={
         <>
-          {' '}
           <Button
             label={asked.confirmLabel}
             variant={asked.destructive ? 'danger' : 'primary'}

@@ -22,7 +22,6 @@ export function SubmitDialog({ attemptId, onSubmit, onClose }: SubmitDialogProps
       onClose={onClose}
       actions={
         <>
-          {' '}
           <Button label="Submit test" onPress={onSubmit} />
           <Button label="Keep going" variant="secondary" size="sm" onPress={onClose} />
         </>
