@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { batched } from './batch';
 
 const on = (engine) => ({ engine, crowd: { queued: 0, arrivals: 0 } });
@@ -31,28 +31,45 @@ it('does not hammer a database that is down', async () => {
   expect([runs, results.filter(({ status }) => status === 'rejected').length]).toEqual([1, 4]);
 });
 
-it('shares a crowd among the lanes, and opens no further lane for a few stragglers', async () => {
-  const sizes = [];
-  const commits = [];
-  const ask = batched(on('postgresql'), (requests) => {
-    sizes.push(requests.length);
-    return new Promise((resolve) => commits.push(() => resolve(requests)));
-  });
-  const askMany = (length) => Promise.all(Array.from({ length }, (_, index) => ask(index)));
-  const turns = async () => {
-    for (let turn = 0; turn < 10; turn++) await nextTurn();
-  };
+describe('with a database server', () => {
+  let sizes, commits, askMany;
 
-  const crowd = askMany(100);
-  await turns();
-  expect(sizes).toEqual([34, 33, 33]);
-  const stragglers = askMany(3);
-  commits.splice(0, 2).forEach((commit) => commit());
-  await turns();
-  expect(sizes).toHaveLength(3);
-  commits.shift()();
-  await turns();
-  commits.shift()();
-  expect(sizes).toEqual([34, 33, 33, 3]);
-  expect([(await crowd)[99], await stragglers]).toEqual([99, [0, 1, 2]]);
+  beforeEach(() => {
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    [sizes, commits] = [[], []];
+    const ask = batched(on('postgresql'), (requests) => {
+      sizes.push(requests.length);
+      return new Promise((resolve) => commits.push(() => resolve(requests)));
+    });
+    askMany = (length) => Promise.all(Array.from({ length }, (_, index) => ask(index)));
+    return () => vi.useRealTimers();
+  });
+
+  async function commit(batches) {
+    for (const finish of commits.splice(0, batches)) finish();
+    for (let turn = 0; turn < 5; turn++) await nextTurn();
+  }
+
+  it('spreads a crowd over three lanes, and opens none for a few stragglers', async () => {
+    const crowd = askMany(100);
+    await commit(0);
+    expect(sizes).toEqual([24, 24, 24]);
+    await commit(3);
+    const stragglers = askMany(3);
+    await commit(0);
+    expect(sizes).toEqual([24, 24, 24, 28]);
+    await commit(1);
+    expect(sizes).toEqual([24, 24, 24, 28, 3]);
+    await commit(1);
+    expect([(await crowd)[99], await stragglers]).toEqual([99, [0, 1, 2]]);
+  });
+
+  it('does not leave stragglers behind a batch that is stuck', async () => {
+    void askMany(1);
+    await commit(0);
+    const stragglers = askMany(2);
+    vi.runOnlyPendingTimers();
+    commits.pop()();
+    expect(await stragglers).toEqual([0, 1]);
+  });
 });

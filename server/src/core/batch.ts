@@ -17,7 +17,7 @@ export interface Crowd {
 }
 
 const MOST_IN_A_BATCH = 250;
-// A commit has a fixed cost, so a lane beyond the first opens only for this many requests.
+// A commit has a fixed cost, so a lane beyond the first opens only for this many requests, or after a wait.
 const WORTH_A_LANE = 24;
 const LONGEST_GATHERING_MS = 50;
 
@@ -34,6 +34,7 @@ export function batched<Request, Result>(
   let freeLanes = lanes;
   const queue: Waiter<Request, Result>[] = [];
   let gathering = false;
+  let impatience: NodeJS.Timeout | undefined;
 
   async function settle(waiters: Waiter<Request, Result>[]): Promise<void> {
     try {
@@ -51,34 +52,42 @@ export function batched<Request, Result>(
     }
   }
 
-  // A batch waits while each turn of the event loop brings more requests. On the embedded engine, which stops
-  // this process while it works, that makes fuller batches. In a burst it lets the waiting connections in:
-  // Node accepts one a turn, and those that overflow the backlog try again only after many seconds.
+  function send(): void {
+    clearTimeout(impatience);
+    impatience = undefined;
+    if (freeLanes === 0 || queue.length === 0) return;
+    const waiters = queue.splice(0, MOST_IN_A_BATCH);
+    crowd.queued -= waiters.length;
+    freeLanes -= 1;
+    void settle(waiters).then(() => {
+      freeLanes += 1;
+      advance();
+    });
+    advance();
+  }
+
+  // The embedded engine stops this process while it works, so a batch waits while each turn of the event loop
+  // brings more. That makes fuller batches, and in a burst it lets the waiting connections in: Node accepts
+  // one a turn, and those that overflow the backlog try again only after many seconds.
   async function gather(): Promise<void> {
+    gathering = true;
     const until = performance.now() + LONGEST_GATHERING_MS;
-    const worthWaiting = () => engine === 'embedded' || queue.length >= MOST_IN_A_BATCH;
-    for (let quietTurns = 0; quietTurns < 2;) {
+    let quietTurns = 0;
+    do {
       const { arrivals } = crowd;
       await nextTurn();
       quietTurns = crowd.arrivals > arrivals ? 0 : quietTurns + 1;
-      if (!worthWaiting() || performance.now() > until) return;
-    }
+    } while (engine === 'embedded' && quietTurns < 2 && performance.now() < until);
+    gathering = false;
+    if (freeLanes === lanes) send();
   }
 
-  async function drain(): Promise<void> {
-    if (gathering || freeLanes === 0 || queue.length < (freeLanes === lanes ? 1 : WORTH_A_LANE)) return;
-    gathering = true;
-    await gather();
-    gathering = false;
-    const shares = Math.max(1, Math.min(freeLanes, Math.floor(queue.length / WORTH_A_LANE)));
-    freeLanes -= 1;
-    const size = Math.min(MOST_IN_A_BATCH, Math.ceil(queue.length / shares));
-    crowd.queued -= size;
-    const settling = settle(queue.splice(0, size));
-    void drain();
-    await settling;
-    freeLanes += 1;
-    void drain();
+  function advance(): void {
+    if (freeLanes === 0 || queue.length === 0) return;
+    // At once, not at the turn's end: else the lanes fall into step, and every thread waits on one.
+    if (lanes > 1 && queue.length >= WORTH_A_LANE) send();
+    else if (freeLanes < lanes) impatience ??= setTimeout(send, LONGEST_GATHERING_MS);
+    else if (!gathering) void gather();
   }
 
   return (request) =>
@@ -86,6 +95,6 @@ export function batched<Request, Result>(
       queue.push({ request, resolve, reject });
       crowd.queued += 1;
       crowd.arrivals += 1;
-      void drain();
+      advance();
     });
 }

@@ -16,15 +16,9 @@ type ToThread = ['ask', id: number, question: unknown] | ['hear', Signal] | ['cl
 /** An error loses its own fields on the way, so its code goes beside it. */
 type Reply = { id: number; answer: unknown } | { id: number; error: Error; code: string };
 
-// Half of V8's default, and still room for a batch.
-const YOUNG_MB = 24;
-
 /** Starts the module in `file`, which calls `answerWith`. Its uncaught errors end the process, as this thread's do. */
 export async function startThread(file: string, databaseUrl: string, signals: Signals): Promise<Thread> {
-  const worker = new Worker(file, {
-    workerData: databaseUrl,
-    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_MB },
-  });
+  const worker = new Worker(file, { workerData: databaseUrl });
   const post = (message: ToThread) => worker.postMessage(message);
   await once(worker, 'message');
   // Messages keep their order, so the thread has dropped a cache before it takes any later request.

@@ -58,15 +58,17 @@ function preparedOn(pool: pg.Pool): Database['prepared'] {
   };
 }
 
-// A test's figures are compressed at each commit, under their lock. LZ4, where it is built in, is far faster at it.
-const PREFER_LZ4 = `select set_config(name, 'lz4', false) from pg_settings
+// Compiling a statement whose cost the planner overrates takes longer than running it. A test's figures are
+// compressed at each commit, under their lock, and LZ4 is far faster at that where it is built in.
+const CONNECTION_SETTINGS = `set jit = off;
+  select set_config(name, 'lz4', false) from pg_settings
   where name = 'default_toast_compression' and 'lz4' = any(enumvals)`;
 
 export async function openPostgresql(connectionString: string): Promise<Database> {
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: 10_000,
-    onConnect: (client) => client.on('error', ignore).query(PREFER_LZ4),
+    onConnect: (client) => client.on('error', ignore).query(CONNECTION_SETTINGS),
   });
   pool.on('error', ignore);
   try {

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { saveAnswers, type SheetInput, submitAttempt } from '@mba/domain/api/attempts';
 import { countAttempt } from '@mba/domain/figures';
 import { markPaper } from '@mba/domain/marking';
@@ -96,14 +97,17 @@ const sheetIn = ({ intent, body }: Change): SheetInput | Refusal =>
 async function tryToCommit(store: Store, changes: Change[], paperOf: (testId: string) => Promise<Paper>) {
   const attemptIds = changes.map(({ attemptId }) => attemptId);
   const scoring = changes.some(({ intent }) => intent !== 'save');
-  const running = await readRunning(store, attemptIds, scoring);
+  const [running, checked] = await Promise.all([
+    readRunning(store, attemptIds, scoring),
+    // While the database reads.
+    nextTurn().then(() => changes.map((change) => ({ change, given: sheetIn(change) }))),
+  ]);
   const byTest = new Map<string, Paper>();
   for (const { row } of running.values())
     if (!byTest.has(row.testId)) byTest.set(row.testId, await paperOf(row.testId));
 
   const writes: Writes = { attempts: new Map(), takers: new Map(), additions: new Map() };
-  const applied = changes.map((change) => {
-    const given = sheetIn(change);
+  const applied = checked.map(({ change, given }) => {
     if (given instanceof Refusal) return given;
     const attempt = running.get(change.attemptId);
     return attempt ? apply(change, given, attempt, byTest.get(attempt.row.testId) as Paper, writes) : null;
