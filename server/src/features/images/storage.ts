@@ -8,12 +8,13 @@ import { found, Refusal } from '../../core/refusal';
 import type { Db } from '../../db/database';
 import { questions, questionSets } from '../../db/schema/bank';
 import { images } from '../../db/schema/images';
-import { cleanImage } from './cleaning';
 
 const FOLDER = '/images/';
 export const imageUrlOf = (id: string): string => FOLDER + id;
 
 export async function storeImage(core: Core, file: Buffer, ownerId: string | null) {
+  // Loaded on first use, since its native library takes 20 MB.
+  const { cleanImage } = await import('./cleaning');
   const content = await cleanImage(file);
   // Images are served without a session, so the id is the secret.
   const id = randomBytes(18).toString('base64url');
