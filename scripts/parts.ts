@@ -52,7 +52,7 @@ async function buildSite(command: string, workspace: string, to: string): Promis
 async function buildServer(): Promise<void> {
   rmSync('dist/chunks', { recursive: true, force: true });
   await esbuild.build({
-    entryPoints: ['server/src/cli.ts', 'server/src/commit-thread.ts'],
+    entryPoints: ['server/src/cli.ts', 'server/src/commit-thread.ts', 'server/src/workbook-thread.ts'],
     outdir: 'dist',
     chunkNames: 'chunks/[name]-[hash]',
     splitting: true,

@@ -14,8 +14,9 @@ import { httpServer } from './http/server';
 /** Where the files that ship with the server are. What is left out is not loaded or served. */
 export interface Folders {
   migrations: string;
-  /** The module that a commit thread runs. */
+  /** The modules that other threads run. Without them the main thread does the work. */
   commitThread?: string;
+  workbookThread?: string;
   content?: string;
   app?: string;
   admin?: string;
@@ -49,6 +50,7 @@ export async function createApp(
     signals: new Signals(database.channel, log),
     crowd: { queued: 0, arrivals: 0 },
     commitThread: null,
+    workbookThread: folders.workbookThread,
   };
   const letGo = async () => {
     await core.commitThread?.close();

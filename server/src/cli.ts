@@ -21,6 +21,7 @@ const beside = (name: string) => fileURLToPath(new URL(name, import.meta.url));
 const folders: Folders = {
   migrations: beside('migrations'),
   commitThread: beside('commit-thread.js'),
+  workbookThread: beside('workbook-thread.js'),
   content: beside('content'),
   app: beside('app'),
   admin: beside('admin'),

@@ -21,6 +21,8 @@ export interface Core extends Store {
   crowd: Crowd;
   /** Marks and commits answer sheets. Null on the embedded engine, which only one thread can open. */
   commitThread: Thread | null;
+  /** The module that reads a large workbook on a thread of its own. */
+  workbookThread?: string;
 }
 
 /** State that one running server keeps, such as a cache or a queue, made on first use. */

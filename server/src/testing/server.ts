@@ -54,6 +54,7 @@ export async function startServer(options: ServerOptions = {}) {
   const folders = {
     migrations: inCheckout('server/src/db/migrations'),
     commitThread: inCheckout('server/src/testing/commit-thread.js'),
+    workbookThread: inCheckout('server/src/testing/workbook-thread.js'),
     content: bank ? inCheckout('content') : undefined,
     ...options.folders,
   };

@@ -26,7 +26,7 @@ async function understand(core: Core, content: Buffer, query: Query) {
   const topic = allTopics.find(({ id }) => id === query.topicId);
   if (query.topicId) found(topic, 'topic');
 
-  const table = await (isZip(content) ? readXlsx(content) : readCsv(content));
+  const table = await (isZip(content) ? readXlsx(content, core.workbookThread) : readCsv(content));
   const layout = layoutOf(table.rows);
   if (layout.rows.length > IMPORT_LIMITS.rows) throw tooManyRows();
   if (!topic && layout.columns.topic === undefined)

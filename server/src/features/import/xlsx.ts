@@ -74,7 +74,7 @@ async function rowsIn(grid: unknown[][], looks: SheetLooks): Promise<Row[]> {
   return rows;
 }
 
-async function readWorkbook(content: Buffer): Promise<Table> {
+async function readWorkbook(content: Buffer, threadFile?: string): Promise<Table> {
   const parts = await unpack(content);
   const workbook = await workbookLooks(parts);
   const sheets = [];
@@ -84,7 +84,7 @@ async function readWorkbook(content: Buffer): Promise<Table> {
   if (!chosen) throw unreadable();
   checkRowCount(chosen.looks.filledRows);
 
-  const grid = await readGrid(parts, chosen.name);
+  const grid = await readGrid(parts, chosen.name, threadFile);
   fillMerges(grid, chosen.looks);
   const unread = sheets.filter((sheet) => sheet !== chosen && sheet.looks.filledRows > 0);
   const names = unread.map(({ name }) => quoted(name)).join(', ');
@@ -95,7 +95,7 @@ async function readWorkbook(content: Buffer): Promise<Table> {
 export const isZip = (content: Buffer): boolean => content.toString('latin1', 0, 4) === 'PK\x03\x04';
 
 /** The first visible sheet that is wide enough to hold questions. */
-export const readXlsx = (content: Buffer): Promise<Table> =>
-  readWorkbook(content).catch((error: unknown) => {
+export const readXlsx = (content: Buffer, threadFile?: string): Promise<Table> =>
+  readWorkbook(content, threadFile).catch((error: unknown) => {
     throw error instanceof Refusal ? error : unreadable();
   });
