@@ -25,15 +25,15 @@ export async function startThread(file: string, databaseUrl: string, signals: Si
   signals.on('stale', (cache, key) => post(['hear', ['stale', cache, key]]));
   signals.on('gap', () => post(['hear', ['gap']]));
 
-  const waiting = new Map<number, (reply: Reply) => void>();
-  let asked = 0;
-  worker.on('message', (reply: Reply) => waiting.get(reply.id)?.(reply));
+  // Slots, not a Map: a Map's outgrown tables keep every reply alive until the next full collection.
+  const waiting: (((reply: Reply) => void) | null)[] = [];
+  worker.on('message', (reply: Reply) => waiting[reply.id]?.(reply));
   return {
     async ask(question) {
-      const id = ++asked;
+      const id = waiting.includes(null) ? waiting.indexOf(null) : waiting.length;
       post(['ask', id, question]);
-      const reply = await new Promise<Reply>((resolve) => waiting.set(id, resolve));
-      waiting.delete(id);
+      const reply = await new Promise<Reply>((resolve) => (waiting[id] = resolve));
+      waiting[id] = null;
       if ('error' in reply) throw Object.assign(reply.error, { code: reply.code });
       return reply.answer;
     },
