@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { formatIndianDay, indianClock } from '@mba/domain/india-time';
 import { LIMITS } from '@mba/domain/limits';
 import { deadlineOf, statusOf } from '@mba/domain/schedule';
 import { blankSheet } from '@mba/domain/sheet';
 import { and, desc, eq } from 'drizzle-orm';
+import { v7 as timeOrderedUuid } from 'uuid';
 import { batched } from '../../core/batch';
 import { type Core, perServer } from '../../core/core';
 import { Refusal } from '../../core/refusal';
@@ -46,7 +46,8 @@ function obstacleTo(test: TestRow, viewer: Viewer, number: number, now: number):
 
 async function begin(core: Core, paper: Paper, userId: string, number: number, now: number) {
   const row: AttemptRow = {
-    id: randomUUID(),
+    // So that a rush touches a few pages of the index, not all of them.
+    id: timeOrderedUuid(),
     userId,
     testId: paper.test.id,
     number,
