@@ -57,8 +57,9 @@ export class Signals {
         payloads[payloads.length - 1] = `${last},${signal}`;
       else payloads.push(signal);
     }
+    if (payloads.length === 0) return;
     try {
-      for (const payload of payloads) await this.channel?.send(`${this.opening}${payload}]`);
+      await this.channel?.send(payloads.map((payload) => `${this.opening}${payload}]`));
     } catch (error) {
       // The change itself is committed; caches expire and clients refresh when they reconnect.
       this.log?.warn({ err: error }, 'could not signal the other processes');

@@ -6,7 +6,8 @@ export type Db = Omit<PgDatabase<PgQueryResultHKT>, 'transaction'>;
 
 /** Carries short messages to the other server processes on the same database. */
 export interface Channel {
-  send(payload: string): Promise<void>;
+  /** A payload has no line break. */
+  send(payloads: string[]): Promise<void>;
   /** `onGap` is called after a reconnection, when messages may have been missed. */
   listen(onPayload: (payload: string) => void, onGap: () => void): Promise<void>;
 }

@@ -13,8 +13,8 @@ function channelOn(pool: pg.Pool, connectionString: string): Channel & { close()
   let listener: pg.Client | undefined;
   let closed = false;
   return {
-    async send(payload) {
-      await pool.query('select pg_notify($1, $2)', [CHANNEL, payload]);
+    async send(payloads) {
+      await pool.query(`select pg_notify($1, string_to_table($2, E'\\n'))`, [CHANNEL, payloads.join('\n')]);
     },
     async listen(onPayload, onGap) {
       const connect = async () => {
