@@ -33,15 +33,20 @@ export function countScore({ lowest, counts }: Histogram, score: number, takers 
   counts[score - lowest] = (counts[score - lowest] ?? 0) + takers;
 }
 
-export const takersOf = ({ counts }: Histogram): number => counts.reduce((sum, count) => sum + count, 0);
+function takersUnder({ counts }: Histogram, place: number): number {
+  let takers = 0;
+  for (let cell = 0; cell < place; cell++) takers += counts[cell] ?? 0;
+  return takers;
+}
+
+export const takersOf = (histogram: Histogram): number => takersUnder(histogram, histogram.counts.length);
 
 /** The standing of a taker whose score is already in the histogram. */
 export function standingOf(histogram: Histogram, score: number): Standing {
   const place = score - histogram.lowest;
   const takers = takersOf(histogram);
   const tied = (histogram.counts[place] ?? 0) - 1;
-  let below = 0;
-  for (let cell = 0; cell < place; cell++) below += histogram.counts[cell] ?? 0;
+  const below = takersUnder(histogram, place);
   const percentile = takers === 1 ? 100 : percentage(2 * below + tied, 2 * (takers - 1));
   return { percentile, rank: takers - below - tied, below, tied, takers };
 }

@@ -89,6 +89,7 @@ export async function writeAll(
   writes: Writes,
 ): Promise<Map<string, Histogram> | null> {
   const attempts = [...writes.attempts.values()];
+  if (attempts.length === 0) return new Map();
   const takers = [...writes.takers];
   const additions = Array.from(writes.additions.values(), (held) => ({ ...held, ...flatten(held.figures) }));
   try {

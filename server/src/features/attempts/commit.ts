@@ -12,7 +12,7 @@ import { type Paper, papers } from '../tests/paper';
 import { isScored } from './attempt-rows';
 import { readRunning, type RunningAttempt, type Taker, writeAll, type Writes } from './commit-queries';
 import { packSheet, unpackSheet } from './packed-sheet';
-import { attemptJson, type HeldAttempt } from './views';
+import { attemptJson, endingOf, type HeldAttempt } from './views';
 
 export interface Change {
   /** `expire` scores what is held, for an attempt whose window has ended. */
@@ -36,6 +36,8 @@ export interface Batch {
 export type Outcome = { json: string; testId: string } | { refused: RefusalKind; message: string } | null;
 
 type Applied = HeldAttempt | Refusal | null;
+const isHeld = (applied: Applied): applied is HeldAttempt =>
+  applied !== null && !(applied instanceof Refusal);
 
 const MOST_TRIES = 10;
 
@@ -94,7 +96,11 @@ const sheetIn = ({ intent, body }: Change): SheetInput | Refusal =>
   checkedBody((intent === 'save' ? saveAnswers : submitAttempt).body, body) ?? {};
 
 /** Null when another writer got in between, or a key has changed. */
-async function tryToCommit(store: Store, changes: Change[], paperOf: (testId: string) => Promise<Paper>) {
+async function tryToCommit(
+  store: Store,
+  { changes, now }: Batch,
+  paperOf: (testId: string) => Promise<Paper>,
+) {
   const attemptIds = changes.map(({ attemptId }) => attemptId);
   const scoring = changes.some(({ intent }) => intent !== 'save');
   const [running, checked] = await Promise.all([
@@ -112,34 +118,32 @@ async function tryToCommit(store: Store, changes: Change[], paperOf: (testId: st
     const attempt = running.get(change.attemptId);
     return attempt ? apply(change, given, attempt, byTest.get(attempt.row.testId) as Paper, writes) : null;
   });
-  if (writes.attempts.size === 0) return applied;
-  const histograms = await writeAll(store, writes);
+  const [histograms, endings] = await Promise.all([
+    writeAll(store, writes),
+    // While the database writes.
+    nextTurn().then(() => applied.map((held) => (isHeld(held) ? endingOf(held, now) : ''))),
+  ]);
   if (!histograms) return null;
 
-  for (const held of applied) {
-    if (!held || held instanceof Refusal || held.row.score === null) continue;
+  return applied.map((held, index): Outcome => {
+    if (!isHeld(held)) return held && { refused: held.kind, message: held.message };
     const overall = histograms.get(held.row.testId);
     // A test with a running attempt cannot have been published.
     held.scores = overall && { overall, pending: held.paper.test.kind === 'LIVE' };
-  }
-  return applied;
-}
-
-function outcomeOf(applied: Applied, now: number): Outcome {
-  if (applied instanceof Refusal) return { refused: applied.kind, message: applied.message };
-  return applied && { json: attemptJson(applied, now), testId: applied.row.testId };
+    return { json: attemptJson(held, now, endings[index]), testId: held.row.testId };
+  });
 }
 
 /** Checks, merges, marks and commits the changes together. */
-export async function commitBatch(store: Store, { changes, now }: Batch): Promise<Outcome[]> {
+export async function commitBatch(store: Store, batch: Batch): Promise<Outcome[]> {
   const cache = papers(store);
   for (let tries = 1; tries <= MOST_TRIES; tries++) {
-    const applied = await tryToCommit(store, changes, (id) =>
+    const outcomes = await tryToCommit(store, batch, (id) =>
       tries === 1 ? cache.get(id) : cache.reload(id),
     );
-    if (applied) return applied.map((each) => outcomeOf(each, now));
+    if (outcomes) return outcomes;
   }
-  return changes.map(() => ({
+  return batch.changes.map(() => ({
     refused: 'unavailable',
     message: 'The server is busy. Try again in a moment.',
   }));

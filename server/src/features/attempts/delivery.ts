@@ -1,7 +1,7 @@
 import { constants, crc32, deflateRawSync } from 'node:zlib';
 import { paper as paperSchema } from '@mba/domain/api/attempts';
 import { RawReply } from '../../core/feature';
-import type { Paper } from '../tests/paper';
+import { oncePerPaper } from '../tests/paper';
 import { outlineOf } from '../tests/test-rows';
 import { attemptJson, type HeldAttempt } from './views';
 
@@ -10,23 +10,20 @@ const PLAIN = { 'content-type': 'application/json; charset=utf-8', vary: 'accept
 const GZIPPED = { ...PLAIN, 'content-encoding': 'gzip' };
 
 /** The part of the reply that is the same for every taker: an open JSON object, and an unfinished gzip stream of it. */
-function openingOf(paper: Paper) {
+const openingOf = oncePerPaper((paper) => {
   // The schema drops the keys and explanations.
   const shown = paperSchema.parse({ ...paper, test: outlineOf(paper.test) });
   const plain = Buffer.from(`${JSON.stringify(shown).slice(0, -1)},`);
   const deflated = deflateRawSync(plain, { level: 9, finishFlush: constants.Z_SYNC_FLUSH });
   return { plain, gzipped: Buffer.concat([GZIP_HEADER, deflated]), checksum: crc32(plain) };
-}
-
-const openings = new WeakMap<Paper, ReturnType<typeof openingOf>>();
+});
 
 /**
  * An attempt with its paper. The paper is serialised and compressed once; each taker's own part is
  * appended as deflate's last, stored block (RFC 1951, 3.2.4), followed by gzip's trailer (RFC 1952, 2.3).
  */
 export function deliver(held: HeldAttempt, now: number, acceptsGzip: boolean): RawReply {
-  const opening = openings.get(held.paper) ?? openingOf(held.paper);
-  openings.set(held.paper, opening);
+  const opening = openingOf(held.paper);
   const own = Buffer.from(attemptJson(held, now).slice(1));
   if (!acceptsGzip) return new RawReply(Buffer.concat([opening.plain, own]), PLAIN);
 

@@ -4,7 +4,7 @@ import { SECOND, toIso } from '@mba/domain/india-time';
 import { accuracyOf } from '@mba/domain/marking';
 import { type Histogram, standingOf, takersOf } from '@mba/domain/percentile';
 import { answersOf, NEVER, type Sheet, stampsOf } from '@mba/domain/sheet';
-import type { Paper } from '../tests/paper';
+import { oncePerPaper, type Paper } from '../tests/paper';
 import { type AttemptRow, isScored, type Scored } from './attempt-rows';
 
 /** An attempt with what it takes to show it. `scores` is there once it is scored. */
@@ -26,7 +26,7 @@ function resultOf(row: Scored & { number: number }, overall: Histogram, pending:
     accuracy: accuracyOf(correct, correct + wrong),
     percentile: standing?.percentile ?? null,
     rank: standing?.rank ?? null,
-    takers: takersOf(overall),
+    takers: standing?.takers ?? takersOf(overall),
     pending,
   };
 }
@@ -54,7 +54,10 @@ export const summaryOf = (
   ...resultOf(row, overall, pending),
 });
 
-export function secondsBySection({ sheet, paper }: HeldAttempt): Attempt['timeSpentSec'] {
+export function secondsBySection({
+  sheet,
+  paper,
+}: Pick<HeldAttempt, 'sheet' | 'paper'>): Attempt['timeSpentSec'] {
   const totals = paper.test.sections.map(() => 0);
   paper.questions.forEach(({ sectionIndex }, position) => {
     totals[sectionIndex] = (totals[sectionIndex] ?? 0) + (sheet.entries[position]?.timeMs ?? 0);
@@ -66,43 +69,54 @@ export function secondsBySection({ sheet, paper }: HeldAttempt): Attempt['timeSp
   return seconds;
 }
 
-/** `answersOf` as JSON text. Building the object first and then serialising it would cost five times as much. */
-function answersJson({ entries }: Sheet, questionIds: string[]): string {
-  let answers = '';
-  let marked = '';
-  entries.forEach((entry, position) => {
-    // An id is letters, digits, - and _, so it needs no escaping.
-    if (entry.changedAt !== NEVER) answers += `${answers && ','}"${questionIds[position]}":${entry.choice}`;
-    if (entry.marked) marked += `${marked && ','}"${questionIds[position]}"`;
+const CHOICES = [0, 1, 2, 3, null];
+const piecesOf = oncePerPaper(({ layout }) =>
+  layout.questionIds.map((id) => ({
+    id,
+    answers: CHOICES.map((choice) => JSON.stringify({ [id]: choice }).slice(1, -1)),
+  })),
+);
+
+/** `answersOf` as JSON text. Building the object first and then serialising it would cost ten times as much. */
+function answersJson({ sheet, paper }: HeldAttempt): string {
+  const given: unknown[] = [];
+  const marked: string[] = [];
+  piecesOf(paper).forEach(({ id, answers }, position) => {
+    const entry = sheet.entries[position];
+    if (entry && entry.changedAt !== NEVER) given.push(answers[CHOICES.indexOf(entry.choice)]);
+    if (entry?.marked) marked.push(id);
   });
-  return `"answers":{${answers}},"marked":[${marked}]`;
+  return `"answers":{${given.join()}},"marked":${JSON.stringify(marked)}`;
 }
 
-function withoutAnswers(held: HeldAttempt, now: number): Omit<Attempt, 'answers' | 'marked'> {
-  const { row, sheet, paper, scores } = held;
-  const scored = scores && isScored(row);
-  const outline = {
-    id: row.id,
-    testId: row.testId,
-    state: scored ? ('SCORED' as const) : ('IN_PROGRESS' as const),
-    number: row.number,
-    retake: row.number > 1,
-    startedAt: toIso(row.startedAt),
-    deadline: toIso(row.deadline),
-    submittedAt: row.submittedAt === null ? null : toIso(row.submittedAt),
-    serverTime: toIso(now),
-    timeSpentSec: secondsBySection(held),
-  };
-  return scored
-    ? Object.assign(outline, resultOf(row, scores.overall, scores.pending))
-    : Object.assign(outline, NO_RESULT, stampsOf(sheet, paper.layout));
-}
+const outlineOf = ({ row, sheet, paper }: HeldAttempt, now: number) => ({
+  id: row.id,
+  testId: row.testId,
+  state: isScored(row) ? ('SCORED' as const) : ('IN_PROGRESS' as const),
+  number: row.number,
+  retake: row.number > 1,
+  startedAt: toIso(row.startedAt),
+  deadline: toIso(row.deadline),
+  submittedAt: row.submittedAt === null ? null : toIso(row.submittedAt),
+  serverTime: toIso(now),
+  timeSpentSec: secondsBySection({ sheet, paper }),
+});
+
+const resultOrStamps = ({ row, sheet, paper, scores }: HeldAttempt) =>
+  scores && isScored(row)
+    ? resultOf(row, scores.overall, scores.pending)
+    : Object.assign(stampsOf(sheet, paper.layout), NO_RESULT);
 
 export const attemptOf = (held: HeldAttempt, now: number): Attempt => ({
-  ...withoutAnswers(held, now),
+  ...outlineOf(held, now),
+  ...resultOrStamps(held),
   ...answersOf(held.sheet, held.paper.layout),
 });
 
-/** The same as JSON text, for the rush. */
-export const attemptJson = (held: HeldAttempt, now: number): string =>
-  `${JSON.stringify(withoutAnswers(held, now)).slice(0, -1)},${answersJson(held.sheet, held.paper.layout.questionIds)}}`;
+/** The end of `attemptJson`, which needs no `scores` and so can be made before the commit has answered. */
+export const endingOf = (held: HeldAttempt, now: number): string =>
+  `${answersJson(held)},${JSON.stringify(outlineOf(held, now)).slice(1)}`;
+
+/** `attemptOf` as JSON text, for the rush. */
+export const attemptJson = (held: HeldAttempt, now: number, ending = endingOf(held, now)): string =>
+  `${JSON.stringify(resultOrStamps(held)).slice(0, -1)},${ending}`;

@@ -46,6 +46,12 @@ export const papers = perServer(
   (store: Store) => new SharedCache(store, 'papers', 500, (id) => readPaper(store.db, id)),
 );
 
+/** Keeps what `make` derives from a paper for as long as that paper is in use. */
+export function oncePerPaper<Derived extends object>(make: (paper: Paper) => Derived) {
+  const made = new WeakMap<Paper, Derived>();
+  return (paper: Paper): Derived => made.get(paper) ?? (made.set(paper, make(paper)).get(paper) as Derived);
+}
+
 /** Tells every process and every phone that a test has changed. */
 export async function announceTests(core: Core, testIds: string[]): Promise<void> {
   for (const testId of testIds) {
