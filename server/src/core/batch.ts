@@ -18,7 +18,7 @@ export interface Crowd {
 
 const MOST_IN_A_BATCH = 250;
 // A commit has a fixed cost, so a lane beyond the first opens only for this many requests, or after a wait.
-const WORTH_A_LANE = 32;
+const WORTH_A_LANE = 24;
 const LONGEST_GATHERING_MS = 50;
 
 /**
