@@ -63,9 +63,8 @@ function count(counts: Counts, verdict: keyof Counts): void {
   else counts.skipped += 1;
 }
 
-/** The answered questions are counted into `topics`, which may already hold a user's earlier ones. */
-export function markPaper(questions: KeyedQuestion[], choices: Choice[], topics: TopicTallies = {}): Marks {
-  const marks: Marks = { correct: 0, wrong: 0, skipped: 0, score: 0, sections: [], topics };
+export function markPaper(questions: KeyedQuestion[], choices: Choice[]): Marks {
+  const marks: Marks = { correct: 0, wrong: 0, skipped: 0, score: 0, sections: [], topics: {} };
   questions.forEach(({ key, sectionIndex, topicId }, position) => {
     const section = (marks.sections[sectionIndex] ??= { correct: 0, wrong: 0, skipped: 0 });
     const verdict = verdictOf(choices[position] ?? null, key);

@@ -4,8 +4,8 @@ import { choicesOf } from '@mba/domain/sheet';
 import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
 import type { Core } from '../src/core/core';
-import { users } from '../src/db/schema/account';
 import { attempts } from '../src/db/schema/tests';
+import { talliesOf } from '../src/features/account/topic-tallies';
 import { unpackSheet } from '../src/features/attempts/packed-sheet';
 import { blankFigures, lockFigures } from '../src/features/tests/figures';
 import { readPaper } from '../src/features/tests/paper';
@@ -18,20 +18,17 @@ const TOPIC = 'test-quant';
  */
 export async function audit(core: Core, testId: string) {
   const { test, questions } = await readPaper(core.db, testId);
-  const rows = await core.db
-    .select({ row: attempts, tallies: users.topicTallies })
-    .from(attempts)
-    .innerJoin(users, eq(users.id, attempts.userId))
-    .where(eq(attempts.testId, testId));
+  const rows = await core.db.select().from(attempts).where(eq(attempts.testId, testId));
+  const tallies = await Promise.all(rows.map(({ userId }) => talliesOf(core.db, userId)));
   const figures = blankFigures(test);
-  const audited = rows.map(({ row, tallies }) => {
+  const audited = rows.map((row, index) => {
     const sheet = unpackSheet(row.sheet, questions.length);
     const marks = markPaper(questions, choicesOf(sheet));
     const { score, correct, wrong, skipped, topics } = marks;
     const scored = row.score !== null;
     if (scored) countAttempt(figures, sheet, marks);
     expect(row).toMatchObject({ number: 1, ...(scored && { score, correct, wrong, skipped }) });
-    expect(tallies[TOPIC]).toEqual(scored ? topics[TOPIC] : undefined);
+    expect(tallies[index]?.[TOPIC]).toEqual(scored ? topics[TOPIC] : undefined);
     return { userId: row.userId, score: row.score, choices: choicesOf(sheet) };
   });
   const [held] = await core.transaction((tx) => lockFigures(tx, [testId]));

@@ -21,7 +21,7 @@ export const users = pgTable(
       .default({ NEW_SET: true, EXAM_UPDATE: true, OFFER: true }),
     premiumUntil: time(),
     pushToken: text(),
-    /** One value, not a row for each topic, so that a submission updates its topic figures in one write. */
+    /** Whatever the user's attempts do not hold themselves, such as practice and re-keys. `talliesOf` adds them up. */
     topicTallies: json().$type<TopicTallies>().notNull().default({}),
     createdAt: time().notNull(),
   },

@@ -2,6 +2,18 @@ import { addTallies, type TopicTallies } from '@mba/domain/marking';
 import { sql } from 'drizzle-orm';
 import { asJson, type Db, rowsOf } from '../../db/database';
 
+/** The user's answers by topic, in practice and in topic and grand tests. */
+export async function talliesOf(db: Db, userId: string): Promise<TopicTallies> {
+  const [held] = await rowsOf<{ parts: TopicTallies[] | null }>(
+    db,
+    sql`select json_agg(topic_tallies) as parts from (
+          select topic_tallies from users where id = ${userId}
+          union all select topic_tallies from attempts where user_id = ${userId} and topic_tallies is not null
+        ) as parts`,
+  );
+  return (held?.parts ?? []).reduce((sum, part) => addTallies(sum, part), {});
+}
+
 /** Changes to users' topic figures, gathered during a transaction and written at its end. */
 export class TallyChanges {
   private readonly byUser = new Map<string, TopicTallies>();

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { asJson, type Db, rowsOf } from '../../db/database';
 import type { attempts } from '../../db/schema/tests';
 
-export type AttemptRow = typeof attempts.$inferSelect;
+export type AttemptRow = Omit<typeof attempts.$inferSelect, 'topicTallies'>;
 export type Scored = Counts & { score: number };
 
 export const UNSCORED = { submittedAt: null, score: null, correct: null, wrong: null, skipped: null };

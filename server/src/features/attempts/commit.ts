@@ -10,7 +10,7 @@ import { Refusal, type RefusalKind } from '../../core/refusal';
 import { blankFigures } from '../tests/figures';
 import { type Paper, papers } from '../tests/paper';
 import { isScored } from './attempt-rows';
-import { readRunning, type RunningAttempt, type Taker, writeAll, type Writes } from './commit-queries';
+import { readRunning, type RunningAttempt, writeAll, type Writes } from './commit-queries';
 import { packSheet, unpackSheet } from './packed-sheet';
 import { attemptJson, endingOf, type HeldAttempt } from './views';
 
@@ -41,10 +41,8 @@ const isHeld = (applied: Applied): applied is HeldAttempt =>
 
 const MOST_TRIES = 10;
 
-function score({ row, sheet, paper }: HeldAttempt, taker: Taker, writes: Writes): void {
-  // Live tests stay out of topic accuracy.
-  const tallied = paper.test.kind !== 'LIVE';
-  const marks = markPaper(paper.questions, choicesOf(sheet), tallied ? taker.tallies : {});
+function score({ row, sheet, paper }: HeldAttempt, attempt: RunningAttempt, writes: Writes): void {
+  const marks = markPaper(paper.questions, choicesOf(sheet));
   row.score = marks.score;
   row.correct = marks.correct;
   row.wrong = marks.wrong;
@@ -58,7 +56,8 @@ function score({ row, sheet, paper }: HeldAttempt, taker: Taker, writes: Writes)
   };
   writes.additions.set(testId, addition);
   if (row.number === 1) countAttempt(addition.figures, sheet, marks);
-  if (tallied) writes.takers.set(row.userId, taker);
+  // Live tests stay out of topic accuracy.
+  if (paper.test.kind !== 'LIVE') attempt.tallies = marks.topics;
 }
 
 function apply(
@@ -86,7 +85,7 @@ function apply(
     paper,
     scores: undefined,
   };
-  if (change.intent !== 'save') score(held, attempt.taker, writes);
+  if (change.intent !== 'save') score(held, attempt, writes);
   attempt.row = held.row;
   writes.attempts.set(before.id, attempt);
   return held;
@@ -102,9 +101,8 @@ async function tryToCommit(
   paperOf: (testId: string) => Promise<Paper>,
 ) {
   const attemptIds = changes.map(({ attemptId }) => attemptId);
-  const scoring = changes.some(({ intent }) => intent !== 'save');
   const [running, checked] = await Promise.all([
-    readRunning(store, attemptIds, scoring),
+    readRunning(store, attemptIds),
     // While the database reads.
     nextTurn().then(() => changes.map((change) => ({ change, given: sheetIn(change) }))),
   ]);
@@ -112,7 +110,7 @@ async function tryToCommit(
   for (const { row } of running.values())
     if (!byTest.has(row.testId)) byTest.set(row.testId, await paperOf(row.testId));
 
-  const writes: Writes = { attempts: new Map(), takers: new Map(), additions: new Map() };
+  const writes: Writes = { attempts: new Map(), additions: new Map() };
   const applied = checked.map(({ change, given }) => {
     if (given instanceof Refusal) return given;
     const attempt = running.get(change.attemptId);

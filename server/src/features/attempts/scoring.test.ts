@@ -2,15 +2,12 @@ import { getAttempt, saveAnswers, startAttempt, submitAttempt } from '@mba/domai
 import { getResult, getReview } from '@mba/domain/api/results';
 import { getTest } from '@mba/domain/api/tests';
 import { DAY, toIso } from '@mba/domain/india-time';
-import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
-import { users } from '../../db/schema/account';
 import { addTest, takeTest } from '../../testing/papers';
 import { serverForSuite } from '../../testing/suite';
+import { talliesOf } from '../account/topic-tallies';
 
 const server = await serverForSuite();
-const talliesOf = async (user) =>
-  (await server.core.db.select().from(users).where(eq(users.id, user.id)))[0].topicTallies;
 
 it('scores 6 right, 2 wrong and 2 skipped as 16 at 75%, and keeps it across a restart', async () => {
   const [test, user] = [await addTest(server), await server.signIn()];
@@ -22,7 +19,7 @@ it('scores 6 right, 2 wrong and 2 skipped as 16 at 75%, and keeps it across a re
   });
   const { items } = await user.call(getReview, { params: { id } });
   expect(items.map(({ verdict }) => verdict[0]).join('')).toBe('ccccccwwss');
-  expect(await talliesOf(user)).toEqual({ 'test-quant': [8, 6] });
+  expect(await talliesOf(server.core.db, user.id)).toEqual({ 'test-quant': [8, 6] });
 });
 
 it('gives running standings, with shared ranks, negative scores and a blank paper', async () => {
@@ -74,7 +71,7 @@ it('labels a retake, and lets it change no standing', async () => {
     [30, null],
   ]);
   expect((await user.call(getResult, { params: retake })).analysis.standing).toBeNull();
-  expect(await talliesOf(user)).toEqual({ 'test-quant': [11, 11] });
+  expect(await talliesOf(server.core.db, user.id)).toEqual({ 'test-quant': [11, 11] });
 });
 
 it('gives one attempt for starts at the same instant, and counts simultaneous submissions once', async () => {
@@ -92,7 +89,7 @@ it('gives one attempt for starts at the same instant, and counts simultaneous su
     expect(new Set([...replies, await submit(2)].map(({ score, takers }) => `${score} ${takers}`)).size).toBe(
       1,
     );
-    expect((await talliesOf(user))['test-quant'][0]).toBe(number);
+    expect((await talliesOf(server.core.db, user.id))['test-quant'][0]).toBe(number);
   }
 });
 

@@ -1,15 +1,15 @@
 import type { Parsed } from '@mba/domain/api/endpoint';
 import { type listTopicQuestions, PRACTICE_LIMITS, type Topic } from '@mba/domain/api/practice';
 import { toIso } from '@mba/domain/india-time';
-import { accuracyOf, type TopicTallies } from '@mba/domain/marking';
+import { accuracyOf } from '@mba/domain/marking';
 import { comparePlaces, groupsToFill, practiceOrder } from '@mba/domain/practice-order';
 import { and, asc, desc, eq, gt, lte } from 'drizzle-orm';
 import type { Core } from '../../core/core';
 import { cursorParts } from '../../core/paging';
 import { found } from '../../core/refusal';
 import type { Viewer } from '../../core/sessions';
-import { users } from '../../db/schema/account';
 import { tests } from '../../db/schema/tests';
+import { talliesOf } from '../account/topic-tallies';
 import { locksAt } from './access';
 import { bookmarkedIds } from './bookmarks';
 import { topicCatalogue, topicOutline } from './catalogue';
@@ -18,11 +18,7 @@ import { practiceQuestionsFor } from './questions';
 
 /** Every topic in use, with the user's answers in practice and in topic and grand tests. */
 export async function talliedTopics(core: Core, userId: string) {
-  const [user] = await core.db
-    .select({ tallies: users.topicTallies })
-    .from(users)
-    .where(eq(users.id, userId));
-  const tallies = new Map(Object.entries<TopicTallies[string]>(user?.tallies ?? {}));
+  const tallies = new Map(Object.entries(await talliesOf(core.db, userId)));
   return [...(await topicCatalogue(core)).values()]
     .filter(({ archived }) => !archived)
     .map(({ id, section, name, order, total }) => {

@@ -4,10 +4,10 @@ import { getResult, getReview } from '@mba/domain/api/results';
 import { HOUR } from '@mba/domain/india-time';
 import { eq } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
-import { users } from '../../db/schema/account';
 import { messages } from '../../db/schema/messages';
 import { addTest, submitChoices } from '../../testing/papers';
 import { serverForSuite } from '../../testing/suite';
+import { talliesOf } from '../account/topic-tallies';
 
 const server = await serverForSuite();
 const admin = await server.signInAdmin();
@@ -31,13 +31,7 @@ async function taken(kind) {
         const { score, correct, wrong, skipped, percentile } = await user.call(getAttempt, { params });
         return [score, correct, wrong, skipped, percentile];
       }),
-    tallies: () =>
-      each(
-        async ({ user }) =>
-          (await server.core.db.select().from(users).where(eq(users.id, user.id)))[0].topicTallies[
-            'test-quant'
-          ],
-      ),
+    tallies: () => each(async ({ user }) => (await talliesOf(server.core.db, user.id))['test-quant']),
     told: () =>
       each(async ({ user }) =>
         (await server.core.db.select().from(messages).where(eq(messages.userId, user.id))).map(

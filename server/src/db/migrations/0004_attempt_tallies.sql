@@ -1,0 +1,1 @@
+ALTER TABLE "attempts" ADD COLUMN "topic_tallies" json;
