@@ -58,15 +58,15 @@ export class ForeignQuestionError extends Error {
 
 /**
  * Merges changes that arrive `elapsedMs` after the start. The latest change to each question wins,
- * so repeated and reordered requests are harmless. `held` is left as it was.
+ * so repeated and reordered requests are harmless. If it throws, `sheet` may be partly changed.
  */
-export function mergeSheet(held: Sheet, changes: SheetInput, layout: SheetLayout, elapsedMs: number): Sheet {
-  const entries = held.entries.map(({ choice, changedAt, timeMs, marked }) => ({
-    choice,
-    changedAt,
-    timeMs,
-    marked,
-  }));
+export function mergeInPlace(
+  sheet: Sheet,
+  changes: SheetInput,
+  layout: SheetLayout,
+  elapsedMs: number,
+): Sheet {
+  const { entries } = sheet;
   const positionOf = (id: string) => layout.positions.get(id) ?? -1;
   const entryOf = (id: string, position = positionOf(id)): Entry => {
     const entry = entries[position];
@@ -91,11 +91,16 @@ export function mergeSheet(held: Sheet, changes: SheetInput, layout: SheetLayout
     entry.timeMs = Math.max(entry.timeMs, Math.min(Math.ceil(timeSpentMs[id] ?? 0), layout.durationMs));
   }
   const markedEntries = marked?.map((id) => entryOf(id));
-  if (!markedEntries || markedAt < held.markedAt) return { entries, markedAt: held.markedAt };
+  if (!markedEntries || markedAt < sheet.markedAt) return sheet;
   for (const entry of entries) entry.marked = false;
   for (const entry of markedEntries) entry.marked = true;
-  return { entries, markedAt: Math.round(markedAt) };
+  sheet.markedAt = Math.round(markedAt);
+  return sheet;
 }
+
+/** The same on a copy. */
+export const mergeSheet: typeof mergeInPlace = ({ entries, markedAt }, ...rest) =>
+  mergeInPlace({ entries: entries.map((entry) => ({ ...entry })), markedAt }, ...rest);
 
 /** A stamp for a new change, later than any that has been seen for the same thing. */
 export const nextStamp = (latestSeen: number, elapsedMs: number): number =>

@@ -3,7 +3,7 @@ import { saveAnswers, type SheetInput, submitAttempt } from '@mba/domain/api/att
 import { countAttempt } from '@mba/domain/figures';
 import { markPaper } from '@mba/domain/marking';
 import { acceptsSheets } from '@mba/domain/schedule';
-import { choicesOf, ForeignQuestionError, mergeSheet } from '@mba/domain/sheet';
+import { choicesOf, ForeignQuestionError, mergeInPlace } from '@mba/domain/sheet';
 import type { Store } from '../../core/core';
 import { checkedBody } from '../../core/input';
 import { Refusal, type RefusalKind } from '../../core/refusal';
@@ -71,9 +71,9 @@ function apply(
   if (before.userId !== change.userId || isScored(before)) return null;
   if (acceptsSheets(before.deadline, change.arrivedAt) === (change.intent === 'expire')) return null;
 
-  let sheet = unpackSheet(before.sheet, paper.questions.length);
+  const sheet = unpackSheet(before.sheet, paper.questions.length);
   try {
-    sheet = mergeSheet(sheet, given, paper.layout, change.arrivedAt - before.startedAt);
+    mergeInPlace(sheet, given, paper.layout, change.arrivedAt - before.startedAt);
   } catch (error) {
     if (error instanceof ForeignQuestionError) return new Refusal('invalid', error.message);
     throw error;
