@@ -50,16 +50,16 @@ describe('with a database server', () => {
     for (let turn = 0; turn < 5; turn++) await nextTurn();
   }
 
-  it('spreads a crowd over three lanes, and opens none for a few stragglers', async () => {
+  it('spreads a crowd over four lanes, and opens none for a few stragglers', async () => {
     const crowd = askMany(100);
     await commit(0);
-    expect(sizes).toEqual([24, 24, 24]);
-    await commit(3);
+    expect(sizes).toEqual([24, 24, 24, 24]);
+    await commit(4);
     const stragglers = askMany(3);
     await commit(0);
-    expect(sizes).toEqual([24, 24, 24, 28]);
+    expect(sizes).toEqual([24, 24, 24, 24, 4]);
     await commit(1);
-    expect(sizes).toEqual([24, 24, 24, 28, 3]);
+    expect(sizes).toEqual([24, 24, 24, 24, 4, 3]);
     await commit(1);
     expect([(await crowd)[99], await stragglers]).toEqual([99, [0, 1, 2]]);
   });

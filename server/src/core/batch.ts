@@ -29,8 +29,8 @@ export function batched<Request, Result>(
   { engine, crowd }: Pick<Core, 'engine' | 'crowd'>,
   run: (requests: Request[]) => Promise<(Result | Error)[]>,
 ): (request: Request) => Promise<Result> {
-  // With a database server, one batch can be read from the network while another is marked and a third commits.
-  const lanes = engine === 'embedded' ? 1 : 3;
+  // With a database server, batches can be read, marked, written and flushed to disk all at the same time.
+  const lanes = engine === 'embedded' ? 1 : 4;
   let freeLanes = lanes;
   const queue: Waiter<Request, Result>[] = [];
   let gathering = false;
