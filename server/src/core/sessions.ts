@@ -4,8 +4,7 @@ import { DAY } from '@mba/domain/india-time';
 import { LIMITS } from '@mba/domain/limits';
 import { passIsRunning } from '@mba/domain/pass';
 import { desc, eq, inArray, lt } from 'drizzle-orm';
-import { isAnyOf } from '../db/database';
-import { sessions, users } from '../db/schema/account';
+import { sessions } from '../db/schema/account';
 import { batched } from './batch';
 import { SharedCache } from './cache';
 import { type Core, perServer } from './core';
@@ -28,18 +27,19 @@ export const hasPass = ({ premiumUntil }: Pick<Viewer, 'premiumUntil'>, now: num
 
 export const hashSecret = (secret: string): string => hash('sha256', secret, 'base64url');
 
+const SESSIONS = `
+  select json_agg(held) as sessions from (
+    select id, role, premium_until as "premiumUntil", token_hash as "tokenHash", expires_at as "expiresAt"
+    from sessions join users on id = user_id where user_id = any($1::text::uuid[])
+  ) as held`;
+
 const sessionsByUser = perServer((core) => {
   const load = batched<string, Session[]>(core, async (userIds) => {
-    const { id, role, premiumUntil } = users;
-    const rows = await core.db
-      .select({ id, role, premiumUntil, tokenHash: sessions.tokenHash, expiresAt: sessions.expiresAt })
-      .from(sessions)
-      .innerJoin(users, eq(id, sessions.userId))
-      .where(isAnyOf(sessions.userId, userIds));
-    // Copied into objects and arrays with no room to spare, which halves what a rush's takers occupy.
+    const [held] = await core.prepared<{ sessions: Session[] | null }>(SESSIONS, [`{${userIds}}`]);
+    // In arrays with no room to spare, which halves what a rush's takers occupy.
     const byUser = new Map<string, Session[]>();
-    for (const { id, role, premiumUntil, tokenHash, expiresAt } of rows)
-      byUser.set(id, [{ id, role, premiumUntil, tokenHash, expiresAt }].concat(byUser.get(id) ?? []));
+    for (const session of held?.sessions ?? [])
+      byUser.set(session.id, [session].concat(byUser.get(session.id) ?? []));
     return userIds.map((userId) => byUser.get(userId) ?? []);
   });
   return new SharedCache(core, VIEWERS, 100_000, load);

@@ -17,7 +17,7 @@ import type { HeldAttempt } from './views';
 
 const insertAttempt = perServer((core) =>
   batched<AttemptRow, boolean>(core, async (rows) => {
-    const inserted = await insertAttempts(core.db, rows);
+    const inserted = await insertAttempts(core, rows);
     return rows.map(({ id }) => inserted.has(id));
   }),
 );
