@@ -77,7 +77,7 @@ const piecesOf = oncePerPaper(({ layout }) =>
   })),
 );
 
-/** `answersOf` as JSON text. Building the object first and then serialising it would cost ten times as much. */
+/** `answersOf` as JSON text. Building the object first and then serialising it would cost several times as much. */
 function answersJson({ sheet, paper }: HeldAttempt): string {
   const given: unknown[] = [];
   const marked: string[] = [];
