@@ -67,6 +67,14 @@ export async function signInByCode(page: Page, server: TestServer, email: string
 
 /** Fails on any serious or critical violation that axe finds on the page as it is now. */
 export async function expectAccessible(page: Page): Promise<void> {
+  // Text that is still fading in has not reached its contrast.
+  await page.waitForFunction(() =>
+    document
+      .getAnimations()
+      .every(
+        ({ playState, effect }) => playState !== 'running' || effect?.getTiming().iterations === Infinity,
+      ),
+  );
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate<axe.AxeResults>('axe.run()');
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
