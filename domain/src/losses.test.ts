@@ -4,7 +4,7 @@ import { lossesOf } from './losses';
 import { markPaper } from './marking';
 
 const keys = [0, 0, 0, 0, 0, null];
-const questions = keys.map((key) => ({ key, sectionIndex: 0, topicId: 't' }));
+const questions = keys.map((key) => ({ key, sectionIndex: 0, topicIndex: 0 }));
 const sheetOf = (choices, seconds = []) => ({
   markedAt: 0,
   entries: choices.map((choice, at) => ({

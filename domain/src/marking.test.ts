@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { accuracyOf, addTallies, formatAccuracy, isWeak, markPaper } from './marking';
+import { accuracyOf, addTally, formatAccuracy, isWeak, markPaper } from './marking';
 
 const option = fc.option(fc.integer({ min: 0, max: 3 }));
-const row = fc.record({ key: option, choice: option, topicId: fc.constantFrom('a', 'b', 'constructor') });
+const row = fc.record({ key: option, choice: option, topicIndex: fc.nat(2) });
 
 it('marks as a question-by-question count does', () => {
   fc.assert(
@@ -26,15 +26,23 @@ it('marks as a question-by-question count does', () => {
         score: 3 * counts.correct - counts.wrong,
         sections: [counts],
       });
-      const inTopic = (some, topic) => some.filter(({ topicId }) => topicId === topic).length;
-      const topics = answered.map(({ topicId }) => [
-        topicId,
-        [inTopic(answered, topicId), inTopic(right, topicId)],
-      ]);
-      expect(Object.entries(addTallies({}, marks.topics))).toEqual([...new Map(topics)]);
+      const inTopic = (some, topic) => some.filter(({ topicIndex }) => topicIndex === topic).length;
+      for (const { topicIndex } of rows)
+        expect(marks.topics[topicIndex]).toEqual([inTopic(answered, topicIndex), inTopic(right, topicIndex)]);
     }),
     { seed: 1 },
   );
+});
+
+it('adds and takes away tallies, whatever a topic is called', () => {
+  const tallies = {};
+  addTally(tallies, 'constructor', [5, 3]);
+  addTally(tallies, 'algebra', [2, 2]);
+  addTally(tallies, 'constructor', [1, 1], -1);
+  expect(Object.entries(tallies)).toEqual([
+    ['constructor', [4, 2]],
+    ['algebra', [2, 2]],
+  ]);
 });
 
 it('shows accuracy, or a dash when nothing was attempted', () => {

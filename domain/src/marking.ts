@@ -34,26 +34,21 @@ export const formatAccuracy = (accuracy: number | null): string =>
 export const isWeak = ({ correct, attempted }: { correct: number; attempted: number }): boolean =>
   2 * correct < attempted;
 
-/** Answered and right counts by topic id. */
-export type TopicTallies = Record<string, [attempted: number, correct: number]>;
+export type Tally = [attempted: number, correct: number];
+/** By topic id. */
+export type TopicTallies = Record<string, Tally>;
 
-// Array.isArray, because a topic's id could be the name of something that every object inherits.
-function tallyIn(tallies: TopicTallies, topicId: string): TopicTallies[string] {
-  const tally = tallies[topicId];
-  return Array.isArray(tally) ? tally : (tallies[topicId] = [0, 0]);
-}
-
-/** What marking needs to know of a question. `sectionIndex` is its section's place in the paper. */
+/** What marking needs to know of a question. The indexes are its section's and its topic's places in the paper. */
 export interface KeyedQuestion {
   key: Key;
   sectionIndex: number;
-  topicId: string;
+  topicIndex: number;
 }
 
 export interface Marks extends Counts {
   score: number;
   sections: Counts[];
-  topics: TopicTallies;
+  topics: Tally[];
 }
 
 // Named fields, since `counts[verdict]` defeats the engine's caches and doubles the cost of marking.
@@ -64,29 +59,31 @@ function count(counts: Counts, verdict: keyof Counts): void {
 }
 
 export function markPaper(questions: KeyedQuestion[], choices: Choice[]): Marks {
-  const marks: Marks = { correct: 0, wrong: 0, skipped: 0, score: 0, sections: [], topics: {} };
-  questions.forEach(({ key, sectionIndex, topicId }, position) => {
+  const marks: Marks = { correct: 0, wrong: 0, skipped: 0, score: 0, sections: [], topics: [] };
+  questions.forEach(({ key, sectionIndex, topicIndex }, position) => {
     const section = (marks.sections[sectionIndex] ??= { correct: 0, wrong: 0, skipped: 0 });
+    const tally = (marks.topics[topicIndex] ??= [0, 0]);
     const verdict = verdictOf(choices[position] ?? null, key);
     if (verdict === 'voided') return;
     count(marks, verdict);
     count(section, verdict);
-    if (verdict === 'skipped') return;
-    const tally = tallyIn(marks.topics, topicId);
-    tally[0] += 1;
+    if (verdict !== 'skipped') tally[0] += 1;
     if (verdict === 'correct') tally[1] += 1;
   });
   marks.score = scoreOf(marks);
   return marks;
 }
 
-/** Adds `change` into `tallies`, or takes it away when `sign` is −1. */
-export function addTallies(tallies: TopicTallies, change: TopicTallies, sign: 1 | -1 = 1): TopicTallies {
-  for (const topicId in change) {
-    const [attempted, correct] = change[topicId] as TopicTallies[string];
-    const tally = tallyIn(tallies, topicId);
-    tally[0] += sign * attempted;
-    tally[1] += sign * correct;
-  }
-  return tallies;
+/** Adds to a topic's tally, or takes away from it when `sign` is −1. */
+export function addTally(
+  tallies: TopicTallies,
+  topicId: string,
+  [attempted, correct]: Tally,
+  sign: 1 | -1 = 1,
+): void {
+  const held = tallies[topicId];
+  // Array.isArray, because a topic's id could be the name of something that every object inherits.
+  const tally = Array.isArray(held) ? held : (tallies[topicId] = [0, 0]);
+  tally[0] += sign * attempted;
+  tally[1] += sign * correct;
 }

@@ -24,11 +24,13 @@ export async function audit(core: Core, testId: string) {
   const audited = rows.map((row, index) => {
     const sheet = unpackSheet(row.sheet, questions.length);
     const marks = markPaper(questions, choicesOf(sheet));
-    const { score, correct, wrong, skipped, topics } = marks;
+    const { score, correct, wrong, skipped } = marks;
     const scored = row.score !== null;
     if (scored) countAttempt(figures, sheet, marks);
     expect(row).toMatchObject({ number: 1, ...(scored && { score, correct, wrong, skipped }) });
-    expect(tallies[index]?.[TOPIC]).toEqual(scored ? topics[TOPIC] : undefined);
+    expect(tallies[index]?.[TOPIC]).toEqual(
+      scored && correct + wrong > 0 ? [correct + wrong, correct] : undefined,
+    );
     return { userId: row.userId, score: row.score, choices: choicesOf(sheet) };
   });
   const [held] = await core.transaction((tx) => lockFigures(tx, [testId]));

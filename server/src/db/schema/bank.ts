@@ -5,6 +5,8 @@ import { sequence } from '../columns';
 
 export const topics = pgTable('topics', {
   id: text().primaryKey(),
+  /** What attempts call the topic, since it is far shorter than its id. */
+  seq: sequence(),
   section: text().$type<Section>().notNull(),
   name: text().notNull(),
   order: integer().notNull(),

@@ -1,5 +1,4 @@
 import type { MockExam, Section, TestKind } from '@mba/domain/exams';
-import type { TopicTallies } from '@mba/domain/marking';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -74,8 +73,8 @@ export const attempts = pgTable(
     skipped: smallint(),
     /** Packed by features/attempts/packed-sheet.ts. */
     sheet: text().notNull().default(''),
-    /** What it adds to its user's topic figures, as first marked. Held here, a submission changes one row fewer. */
-    topicTallies: json().$type<TopicTallies>(),
+    /** What it adds to its user's topic figures, as first marked; packed by features/account/topic-tallies.ts. */
+    topicTallies: text(),
   },
   (table) => [
     unique().on(table.userId, table.testId, table.number),

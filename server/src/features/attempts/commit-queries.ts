@@ -1,6 +1,5 @@
 // A batch of changes costs two statements and holds no lock between them: the first reads each row with its
 // version (PostgreSQL's xmin), and the second writes everything, or nothing if any version has moved on.
-import type { TopicTallies } from '@mba/domain/marking';
 import { type Histogram, histogramOf } from '@mba/domain/percentile';
 import { type Database, DEADLOCK, errorCode } from '../../db/database';
 import { flatten, type HeldFigures } from '../tests/figures';
@@ -9,7 +8,7 @@ import { type AttemptRow, UNSCORED } from './attempt-rows';
 export interface RunningAttempt {
   row: AttemptRow;
   version: string;
-  tallies: TopicTallies | null;
+  tallies: string | null;
 }
 
 type Read = [string, string, string, number, number, number, string, string];
@@ -50,7 +49,7 @@ const WRITE = `
     update attempts set (submitted_at, score, correct, wrong, skipped, sheet, topic_tallies) =
       (new.at, new.score, new.correct, new.wrong, new.skipped, new.sheet, new.tallies)
     from unnest(${column(1, 'uuid')}, ${column(2, 'xid')}, ${column(3, 'bigint')}, ${column(4, 'smallint')},
-      ${column(5, 'smallint')}, ${column(6, 'smallint')}, ${column(7, 'smallint')}, ${column(8, 'text')}, ${column(9, 'json')})
+      ${column(5, 'smallint')}, ${column(6, 'smallint')}, ${column(7, 'smallint')}, ${column(8, 'text')}, ${column(9, 'text')})
       as new(id, version, at, score, correct, wrong, skipped, sheet, tallies)
     where attempts.id = new.id and attempts.xmin = new.version returning 1
   ), figure_rows as (
@@ -80,7 +79,7 @@ export async function writeAll(
       lines(attempts, ({ row }) => row.wrong),
       lines(attempts, ({ row }) => row.skipped),
       lines(attempts, ({ row }) => row.sheet),
-      lines(attempts, ({ tallies }) => tallies && JSON.stringify(tallies)),
+      lines(attempts, ({ tallies }) => tallies),
       lines(additions, ({ testId }) => testId),
       lines(additions, ({ keyVersion }) => keyVersion),
       lines(additions, ({ scores }) => `{${scores}}`),

@@ -7,6 +7,7 @@ import { choicesOf, ForeignQuestionError, mergeInPlace } from '@mba/domain/sheet
 import type { Store } from '../../core/core';
 import { checkedBody } from '../../core/input';
 import { Refusal, type RefusalKind } from '../../core/refusal';
+import { packTallies } from '../account/topic-tallies';
 import { blankFigures } from '../tests/figures';
 import { type Paper, papers } from '../tests/paper';
 import { isScored } from './attempt-rows';
@@ -57,7 +58,7 @@ function score({ row, sheet, paper }: HeldAttempt, attempt: RunningAttempt, writ
   writes.additions.set(testId, addition);
   if (row.number === 1) countAttempt(addition.figures, sheet, marks);
   // Live tests stay out of topic accuracy.
-  if (paper.test.kind !== 'LIVE') attempt.tallies = marks.topics;
+  if (paper.test.kind !== 'LIVE') attempt.tallies = packTallies(marks, paper);
 }
 
 function apply(

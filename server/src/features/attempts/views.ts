@@ -70,6 +70,7 @@ export function secondsBySection({
 }
 
 const CHOICES = [0, 1, 2, 3, null];
+const CLEARED = CHOICES.indexOf(null);
 const piecesOf = oncePerPaper(({ layout }) =>
   layout.questionIds.map((id) => ({
     id,
@@ -83,7 +84,7 @@ function answersJson({ sheet, paper }: HeldAttempt): string {
   const marked: string[] = [];
   piecesOf(paper).forEach(({ id, answers }, position) => {
     const entry = sheet.entries[position];
-    if (entry && entry.changedAt !== NEVER) given.push(answers[CHOICES.indexOf(entry.choice)]);
+    if (entry && entry.changedAt !== NEVER) given.push(answers[entry.choice ?? CLEARED]);
     if (entry?.marked) marked.push(id);
   });
   return `"answers":{${given.join()}},"marked":${JSON.stringify(marked)}`;

@@ -61,7 +61,7 @@ export async function recordAnswer(core: Core, viewer: Viewer, answer: PracticeA
     await tx.insert(practiceLogs).values(log);
 
     const tallies = new TallyChanges();
-    tallies.add(userId, { [topicId]: [1, Number(correct)] });
+    tallies.add(userId, topicId, [1, Number(correct)]);
     await tallies.write(tx);
     const history = [...earlier, log];
     const latest = history.reduce((last, each) => (each.at >= last.at ? each : last));

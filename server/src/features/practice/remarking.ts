@@ -17,8 +17,8 @@ async function remarkUsers(tx: Db, questionId: string, key: Key, userIds: string
   const logs = await tx.select().from(practiceLogs).where(theirs).orderBy(asc(practiceLogs.seq));
   const tallies = new TallyChanges();
   for (const { userId, topicId, chosenIndex, correct } of logs) {
-    if (correct !== null) tallies.add(userId, { [topicId]: [1, Number(correct)] }, -1);
-    if (key !== null) tallies.add(userId, { [topicId]: [1, Number(chosenIndex === key)] });
+    if (correct !== null) tallies.add(userId, topicId, [1, Number(correct)], -1);
+    if (key !== null) tallies.add(userId, topicId, [1, Number(chosenIndex === key)]);
   }
   await tallies.write(tx);
 

@@ -5,7 +5,7 @@ import { HOUR } from '@mba/domain/india-time';
 import { eq } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
 import { messages } from '../../db/schema/messages';
-import { addTest, submitChoices } from '../../testing/papers';
+import { addQuestions, addTest, submitChoices } from '../../testing/papers';
 import { serverForSuite } from '../../testing/suite';
 import { talliesOf } from '../account/topic-tallies';
 
@@ -40,6 +40,28 @@ async function taken(kind) {
       ),
   };
 }
+
+it('keeps each topic’s figures apart, through a blank paper, a retake and a re-key', async () => {
+  const questionIds = [];
+  for (const topicId of ['ratios', 'constructor', 'ratios', 'angles', 'constructor'])
+    questionIds.push(...(await addQuestions(server, 1, { pool: 'TEST', topicId })));
+  const [test, user] = [await addTest(server, { kind: 'GRAND', questionIds }), await server.signIn()];
+  const tallies = async () => Object.entries(await talliesOf(server.core.db, user.id)).sort();
+  await submitChoices(user, test.id, []);
+  expect(await tallies()).toEqual([]);
+  await submitChoices(user, test.id, [0, 1, 1, null, 1]);
+  await submitChoices(user, test.id, [0, null, null, null, 1]);
+  expect(await tallies()).toEqual([
+    ['constructor', [3, 0]],
+    ['ratios', [3, 2]],
+  ]);
+  await rekey(questionIds[4], 1);
+  await rekey(questionIds[2], null);
+  expect(await tallies()).toEqual([
+    ['constructor', [3, 2]],
+    ['ratios', [2, 2]],
+  ]);
+});
 
 it('shows the effect first, then rescores, re-ranks and tells those who moved', async () => {
   const { takers, question, results, tallies, told } = await taken('TOPIC');

@@ -1,6 +1,6 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { countAttempt } from '@mba/domain/figures';
-import { type Key, markPaper } from '@mba/domain/marking';
+import { type Key, markPaper, type Tally } from '@mba/domain/marking';
 import { choicesOf } from '@mba/domain/sheet';
 import { sql } from 'drizzle-orm';
 import { asJson, type Db, rowsOf } from '../../db/database';
@@ -45,6 +45,7 @@ export async function rescoreTest(tx: Db, paper: Paper, change: KeyChange) {
   const { test } = paper;
   const { oldIndex, newIndex, at } = change;
   const position = test.questionIds.indexOf(change.questionId);
+  const { topicId, topicIndex } = paper.questions[position] as Paper['questions'][number];
   const rekeyed = paper.questions.map((question, index) =>
     index === position ? { ...question, key: newIndex } : question,
   );
@@ -77,8 +78,8 @@ export async function rescoreTest(tx: Db, paper: Paper, change: KeyChange) {
         ...scores,
       });
       if (test.kind === 'LIVE') continue;
-      tallies.add(row.userId, marks.topics);
-      tallies.add(row.userId, markPaper(paper.questions, choices).topics, -1);
+      tallies.add(row.userId, topicId, marks.topics[topicIndex] as Tally);
+      tallies.add(row.userId, topicId, markPaper(paper.questions, choices).topics[topicIndex] as Tally, -1);
     }
     if (change.dryRun) continue;
     await writeScores(tx, changed);

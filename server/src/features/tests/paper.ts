@@ -5,7 +5,8 @@ import { eq } from 'drizzle-orm';
 import { SharedCache } from '../../core/cache';
 import { type Core, perServer, type Store } from '../../core/core';
 import { found } from '../../core/refusal';
-import type { Db } from '../../db/database';
+import { type Db, isAnyOf } from '../../db/database';
+import { topics } from '../../db/schema/bank';
 import { testFigures, tests } from '../../db/schema/tests';
 import { type QuestionRow, questionsById, setsOf } from '../bank/question-rows';
 import type { TestRow } from './test-rows';
@@ -15,6 +16,8 @@ export interface Paper {
   test: TestRow;
   keyVersion: number;
   questions: (QuestionRow & KeyedQuestion)[];
+  /** Those that its questions have. */
+  topics: { id: string; seq: number }[];
   sets: ShownSet[];
   layout: SheetLayout;
 }
@@ -27,15 +30,23 @@ export async function readPaper(db: Db, testId: string): Promise<Paper> {
     .innerJoin(testFigures, eq(testFigures.testId, tests.id))
     .where(eq(tests.id, testId));
   const { test, keyVersion } = found(row, 'test');
-  const questions = (await questionsById(db, test.questionIds)).map((question) => ({
+  const rows = await questionsById(db, test.questionIds);
+  const topicIds = rows.map(({ topicId }) => topicId);
+  const itsTopics = await db
+    .select({ id: topics.id, seq: topics.seq })
+    .from(topics)
+    .where(isAnyOf(topics.id, topicIds));
+  const questions = rows.map((question) => ({
     ...question,
     key: question.correctIndex,
     sectionIndex: test.sections.findIndex(({ section }) => section === question.section),
+    topicIndex: itsTopics.findIndex(({ id }) => id === question.topicId),
   }));
   return {
     test,
     keyVersion,
     questions,
+    topics: itsTopics,
     sets: await setsOf(db, questions),
     layout: sheetLayout(questions, test),
   };
