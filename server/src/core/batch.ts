@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isOutage } from '../db/database';
 import type { Core } from './core';
+import { lullIn } from './lull';
 
 interface Waiter<Request, Result> {
   request: Request;
@@ -71,13 +72,7 @@ export function batched<Request, Result>(
   // one a turn, and those that overflow the backlog try again only after many seconds.
   async function gather(): Promise<void> {
     gathering = true;
-    const until = performance.now() + LONGEST_GATHERING_MS;
-    let quietTurns = 0;
-    do {
-      const { arrivals } = crowd;
-      await nextTurn();
-      quietTurns = crowd.arrivals > arrivals ? 0 : quietTurns + 1;
-    } while (engine === 'embedded' && quietTurns < 2 && performance.now() < until);
+    await (engine === 'embedded' ? lullIn(() => crowd.arrivals, LONGEST_GATHERING_MS) : nextTurn());
     gathering = false;
     if (freeLanes === lanes) send();
   }

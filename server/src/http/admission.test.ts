@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { Agent, createServer, get } from 'node:http';
 import { connect } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { afterEach, beforeEach, expect, it } from 'vitest';
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { admitInTurn, MOST_QUEUED } from './admission';
 
 let server, crowd, read;
@@ -19,6 +19,7 @@ beforeEach(async () => {
 });
 
 afterEach(() => {
+  vi.useRealTimers();
   server.closeAllConnections();
   server.close();
 });
@@ -53,6 +54,20 @@ it('is not held up by connections that stay silent or go away', async () => {
   await expect.poll(() => crowd.arrivals).toBe(151);
 
   crowd.queued = 0;
+  expect(await waiting).toBe(200);
+  for (const socket of others) socket.destroy();
+});
+
+it('empties the backlog of new connections before it reads the held ones', async () => {
+  vi.useFakeTimers({ toFake: ['performance'] });
+  crowd.queued = MOST_QUEUED;
+  const waiting = ask('/held');
+  await expect.poll(() => crowd.arrivals).toBe(1);
+  const arrivalsWhenRead = once(server, 'request').then(() => crowd.arrivals);
+
+  const others = Array.from({ length: 100 }, () => connect(address()));
+  crowd.queued = 0;
+  expect(await arrivalsWhenRead).toBe(101);
   expect(await waiting).toBe(200);
   for (const socket of others) socket.destroy();
 });
