@@ -139,3 +139,30 @@ test("a later question's image shows offline after a restart", async ({ page, co
   await button(page, 'Next').click();
   await expect(page.getByAltText('Image for this question')).toHaveAttribute('src', /^data:image/);
 });
+
+test('answers stay answered when a topic is read again before they have been sent', async ({
+  page,
+  context,
+  server,
+  openApp,
+}) => {
+  const { topicId, ids } = await addPractice(server, 6);
+  const user = await openApp(`topics/${topicId}`);
+  await expect(option(page, 0)).toBeVisible();
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await context.setOffline(true);
+  for (let count = 0; count < 4; count++) {
+    await option(page, 0).click();
+    await button(page, 'Next').click();
+  }
+  await page.reload();
+  await expect(page.getByText(`Stem of ${ids[4]}`)).toBeVisible();
+
+  // The signal comes back at a station, and goes again.
+  await context.setOffline(false);
+  await expect.poll(() => topicOf(user, topicId)).toMatchObject({ done: 4 });
+  await page.waitForFunction(() => !JSON.stringify(localStorage).includes('practice-answer'));
+  await context.setOffline(true);
+  await page.reload();
+  await expect(page.getByText(`Stem of ${ids[4]}`)).toBeVisible();
+});

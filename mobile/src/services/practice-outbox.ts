@@ -10,6 +10,7 @@ import {
 } from '@mba/domain/api/practice';
 import { toIso } from '@mba/domain/india-time';
 import { accuracyOf } from '@mba/domain/marking';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { toast } from '@/src/lib/toast';
@@ -26,6 +27,13 @@ function refreshFigures(): void {
   for (const queryKey of [TOPICS, NOTEBOOK, TOPIC_STATS]) void queryClient.invalidateQueries({ queryKey });
 }
 
+/** Pages read before the server took a change lack it, so it is written in again once such readings have ended. */
+function keepAccepted(write: () => void): void {
+  const readings = queryClient.getQueryCache().findAll({ queryKey: QUESTIONS });
+  write();
+  void Promise.allSettled(readings.flatMap(({ promise }) => promise ?? [])).then(write);
+}
+
 export const answerJobs = defineJob({
   kind: 'practice-answer',
   schema: z.object({ body: practiceAnswer, fromTest: z.boolean(), correct: z.boolean() }),
@@ -33,6 +41,10 @@ export const answerJobs = defineJob({
   onSent({ correct }, payload) {
     if (correct !== payload.correct)
       toast.info(`A question's key was corrected, so your answer counts as ${correct ? 'right' : 'wrong'}.`);
+    keepAccepted(() => {
+      takeOffDueList(payload.body.questionId);
+      changeQuestion(payload.body.questionId, { lastCorrect: correct });
+    });
     refreshFigures();
   },
   onRefused(error) {
@@ -45,6 +57,7 @@ const bookmarkJobs = defineJob({
   kind: 'bookmark',
   schema: z.object({ id: z.string(), bookmarked: z.boolean() }),
   send: ({ id, bookmarked }) => call(setBookmark, { params: { id }, body: { bookmarked } }),
+  onSent: (_, { id, bookmarked }) => keepAccepted(() => changeQuestion(id, { bookmarked })),
   onRefused(error, { id, bookmarked }) {
     toast.error(`The bookmark was not saved. ${error.message}`);
     changeQuestion(id, { bookmarked: !bookmarked });
@@ -59,12 +72,13 @@ function changePages(
   change: (question: PracticeQuestion) => PracticeQuestion[],
 ) {
   queryClient.setQueriesData<QuestionPages>({ queryKey }, (held) => {
-    if (!held?.pages.some(({ items }) => items.some((question) => question.id === id))) return undefined;
+    if (!held) return undefined;
     const pages = held.pages.map((page) => ({
       ...page,
       items: page.items.flatMap((question) => (question.id === id ? change(question) : question)),
     }));
-    return { ...held, pages };
+    // Pages that did not change are not written to the disk again.
+    return replaceEqualDeep(held.pages, pages) === held.pages ? undefined : { ...held, pages };
   });
 }
 
@@ -91,14 +105,13 @@ function countInTopic({ topicId, lastCorrect }: OpenQuestion, right: boolean, at
 }
 
 /** Right or wrong, an answer puts a due question off until another day. */
-const takeOffDueList = (id: string) =>
-  changePages(DUE_QUESTIONS, id, () => {
-    queryClient.setQueryData<Notebook>(
-      NOTEBOOK,
-      (held) => held && { ...held, due: Math.max(0, held.due - 1) },
-    );
-    return [];
-  });
+const takeOffDueList = (id: string) => changePages(DUE_QUESTIONS, id, () => []);
+
+function countInNotebook(id: string) {
+  const due = queryClient.getQueryData<QuestionPages>(DUE_QUESTIONS)?.pages.flatMap(({ items }) => items);
+  if (!due?.some((question) => question.id === id)) return;
+  queryClient.setQueryData<Notebook>(NOTEBOOK, (held) => held && { ...held, due: Math.max(0, held.due - 1) });
+}
 
 /** Queues an answer, and writes it into what the phone holds so that progress shows offline too. */
 export async function recordAnswer(question: OpenQuestion, chosenIndex: number, secondsTaken: number) {
@@ -106,6 +119,7 @@ export async function recordAnswer(question: OpenQuestion, chosenIndex: number, 
   const correct = chosenIndex === question.correctIndex;
   const body = { id: randomUUID(), questionId, chosenIndex, secondsTaken, at: toIso(serverNow()) };
   const saved = answerJobs.enqueue({ body, fromTest, correct }, body.id);
+  countInNotebook(questionId);
   takeOffDueList(questionId);
   changeQuestion(questionId, { lastCorrect: correct });
   if (!fromTest) countInTopic(question, correct, body.at);

@@ -1,7 +1,9 @@
 import { answerPractice, listTopicQuestions, listTopics, setBookmark } from '@mba/domain/api/practice';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { haptics } from '@/src/platform/haptics';
+import { QUESTIONS } from '@/src/services/practice';
 import { answerJobs } from '@/src/services/practice-outbox';
+import { queryClient } from '@/src/services/query-client';
 import { currentRoute, fakeApi, forgetMemory, refusal, renderScreen } from '@/testing';
 import { PracticeTopicScreen } from './PracticeTopicScreen';
 
@@ -57,6 +59,36 @@ it('opens offline after a restart, where the user stopped', async () => {
   fakeApi.setOnline(false);
   await open(null);
   expect(view().question.id).toBe('q2');
+});
+
+describe.each([
+  ['before', (reply, accept) => [reply, accept]],
+  ['after', (reply, accept) => [accept, reply]],
+])('a reading that missed a change, and ends %s the change is accepted', (_, inOrder) => {
+  const held = (value) => {
+    let release;
+    const reply = new Promise((resolve) => (release = () => resolve(value)));
+    return [() => reply, release];
+  };
+
+  it.each([
+    ['an answer', answerPractice, () => choose(0), { lastCorrect: true }],
+    ['a bookmark', setBookmark, () => press('Bookmark'), { bookmarked: true }],
+  ])('does not undo %s', async (_, route, change, marks) => {
+    const items = [question(1), question(2)];
+    await open(items);
+    const [[page, reply], [receipt, accept]] = [held({ items, sets: [] }), held({ correct: true, ok: true })];
+    fakeApi.on(listTopicQuestions, page);
+    fakeApi.on(route, receipt);
+    await act(async () => void queryClient.refetchQueries({ queryKey: QUESTIONS }));
+    await change();
+    for (const step of inOrder(reply, accept)) {
+      step();
+      await act(() => new Promise((resolve) => setTimeout(resolve, 20)));
+    }
+    const [[, kept]] = queryClient.getQueriesData({ queryKey: [...QUESTIONS, 'topic', 'work', 'ahead'] });
+    expect(kept.pages[0].items[0]).toMatchObject(marks);
+  });
 });
 
 it('tells of a refused answer, and sends the one behind it', async () => {
