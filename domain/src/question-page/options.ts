@@ -1,4 +1,4 @@
-import { button, create, icon } from './dom';
+import { button, create } from './dom';
 import type { Typesetter } from './typesetter';
 import type { QuestionPageView } from './view';
 
@@ -55,17 +55,17 @@ export function createOptions(
 
   function paint(answering: Answering) {
     locked = Boolean(answering.disabled || answering.reveal);
-    rows.forEach(({ radio, note }, index) => {
-      const state = stateOf(index, answering);
-      radio.dataset.state = state;
+    radios.forEach((radio, index) => {
+      radio.dataset.state = stateOf(index, answering);
       radio.tabIndex = index === (answering.chosenIndex ?? 0) ? 0 : -1;
       radio.setAttribute('aria-checked', String(index === answering.chosenIndex));
       radio.setAttribute('aria-disabled', String(locked));
-      note.textContent = noteOf(index, answering);
-      radio.querySelector(':scope > .icon')?.remove();
-      if (state === 'right' || state === 'wrong') radio.append(icon(state === 'right' ? 'tick' : 'cross'));
     });
   }
 
-  return { element, paint };
+  /** Apart from `paint`, since new text is the slowest part of a tap's first frame. */
+  const annotate = (answering: Answering) =>
+    rows.forEach(({ note }, index) => (note.textContent = noteOf(index, answering)));
+
+  return { element, paint, annotate };
 }

@@ -49,6 +49,7 @@ export function createQuestionPane(typesetter: Typesetter, onChoose: (index: num
     heading.hidden = !view.heading;
     if (!previous || !sameData(contentOf(question), contentOf(previous.question))) build(question);
     options?.paint(view);
+    options?.annotate(view);
 
     if (turned || !sameData([reveal, chosenIndex], [previous?.reveal, previous?.chosenIndex])) {
       outcome.replaceChildren(...(reveal ? [verdict(reveal, chosenIndex)] : []));

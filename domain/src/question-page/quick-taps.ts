@@ -2,6 +2,13 @@ const MOST_DRIFT = 8;
 const LONGEST_TAP_MS = 400;
 /** A touch this soon after scrolling may be meant only to stop it. */
 const SETTLING_MS = 200;
+const PRESS_EVENTS = [
+  ...['pointerdown', 'gotpointercapture', 'pointerup', 'lostpointercapture'],
+  ...['touchstart', 'touchmove', 'touchend', 'touchcancel'],
+];
+
+const isOnOption = (event: Event) =>
+  event.composedPath().some((node) => node instanceof HTMLButtonElement && node.className === 'option');
 
 function isTap(began: TouchEvent, ended: TouchEvent): boolean {
   const [from, to] = [began.changedTouches[0], ended.changedTouches[0]];
@@ -42,6 +49,9 @@ export function quickenTaps(): () => void {
   const dropHover = (event: PointerEvent) => event.pointerType === 'touch' && event.stopPropagation();
   addEventListener('pointerover', dropHover, watching);
   addEventListener('pointerout', dropHover, watching);
+  // Nor does the host act on an option's own events, and its handlers for them are slow.
+  const keepFromHost = (event: Event) => isOnOption(event) && event.stopPropagation();
+  for (const name of PRESS_EVENTS) addEventListener(name, keepFromHost, watching);
   addEventListener('touchstart', begin, watching);
   addEventListener('touchend', end, { ...watching, passive: false });
   return () => stopping.abort();

@@ -41,17 +41,8 @@
     border-color: rgb(var(--outline));
   }
 }
-/* At large text an option can be taller than its pane, and its letter and mark must stay in sight. */
-@container (width < 16em) {
-  .option > :is(.disc, .icon) {
-    position: sticky;
-    inset-block: 8px;
-  }
-}
-.option > .icon {
-  color: rgb(var(--accent));
-}
 .disc {
+  position: relative;
   display: grid;
   flex: none;
   place-items: center;
@@ -66,6 +57,51 @@
 }
 [data-state='plain'] > .disc {
   color: rgb(var(--secondary));
+}
+/* At large text an option can be taller than its pane, and its letter and mark must stay in sight. */
+@container (width < 16em) {
+  .option > .disc {
+    position: sticky;
+    inset-block: 8px;
+  }
+}
+/* The tick or cross is a badge on the letter, so that the option's text never wraps again under the finger. */
+.option:is([data-state='right'], [data-state='wrong']) > .disc::before,
+.option:is([data-state='right'], [data-state='wrong']) > .disc::after {
+  content: '';
+  position: absolute;
+  right: -7px;
+  bottom: -7px;
+  width: 19px;
+  height: 19px;
+}
+.option > .disc::before {
+  border: 1.5px solid rgb(var(--accent));
+  border-radius: 50%;
+  background: rgb(var(--card));
+  box-sizing: border-box;
+}
+.option > .disc::after {
+  background: rgb(var(--accent));
+}
+[data-state='right'] > .disc::after {
+  clip-path: polygon(22% 53%, 31% 44%, 43% 56%, 69% 28%, 78% 37%, 43% 74%);
+}
+[data-state='wrong'] > .disc::after {
+  clip-path: polygon(
+    26% 35%,
+    35% 26%,
+    50% 41%,
+    65% 26%,
+    74% 35%,
+    59% 50%,
+    74% 65%,
+    65% 74%,
+    50% 59%,
+    35% 74%,
+    26% 65%,
+    41% 50%
+  );
 }
 .wording {
   flex: 1;

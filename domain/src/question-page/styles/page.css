@@ -30,11 +30,13 @@ button {
   background: none;
   color: inherit;
   font: inherit;
-  cursor: pointer;
   touch-action: manipulation;
 }
-button[aria-disabled='true'] {
-  cursor: default;
+/* A cursor is inherited, so changing it restyles every piece of an option's maths. */
+@media (any-hover: hover) {
+  button:not([aria-disabled='true']) {
+    cursor: pointer;
+  }
 }
 :focus-visible {
   outline: 2px solid rgb(var(--text));
