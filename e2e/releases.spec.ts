@@ -7,6 +7,7 @@ import { listBookmarks } from '@mba/domain/api/practice';
 import { getRanking } from '@mba/domain/api/ranking';
 import { getReview } from '@mba/domain/api/results';
 import { listTests } from '@mba/domain/api/tests';
+import { listTopicStats } from '@mba/domain/api/tracker';
 import { listPosts } from '@mba/domain/api/wall';
 import { topicOf } from '../server/src/testing/practice';
 import { COMMAND, runNode } from '../server/src/testing/process';
@@ -59,6 +60,13 @@ for (const version of readdirSync(FIXTURES)) {
         chosenIndex: 1,
         chose: [0, 1, 0, 0],
       });
+      const answered = (await user.call(listTopicStats)).items.map(({ topicId, attempted, correct }) => [
+        topicId,
+        `${correct}/${attempted}`,
+      ]);
+      // The first release's fixtures hold no finished mock.
+      const inMock = version === '0.1.0' ? {} : { 'test-quant': '1/4' };
+      expect(Object.fromEntries(answered)).toEqual({ kept: '0/1', ...inMock });
       expect((await user.call(getMe)).premiumUntil).toMatch(/^2027-06-01/);
       expect((await user.call(listBookmarks)).items).toHaveLength(1);
       expect((await user.call(listMessages)).items.map(({ title }) => title)).toContain('A kept message');

@@ -30,6 +30,7 @@ const [user, rival] = [await server.signIn('kept@example.com'), await server.sig
 const live = await addTest(server, { kind: 'LIVE', counts: [6, 4] });
 await takeTest(server, user, live.id, 6, 2);
 await takeTest(server, rival, live.id, 1);
+await takeTest(server, user, (await addTest(server, { kind: 'GRAND' })).id, 1, 3);
 const practice = await addPractice(server, 3, { topicId: 'kept' });
 await practise(user, practice.ids[0] ?? '', 1);
 await user.call(setBookmark, { params: { id: practice.ids[0] ?? '' }, body: { bookmarked: true } });
