@@ -10,7 +10,7 @@ import {
 } from '@mba/domain/api/practice';
 import { toIso } from '@mba/domain/india-time';
 import { accuracyOf } from '@mba/domain/marking';
-import { replaceEqualDeep } from '@tanstack/react-query';
+import { matchQuery, type QueryKey, replaceEqualDeep } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { toast } from '@/src/lib/toast';
@@ -66,24 +66,17 @@ const bookmarkJobs = defineJob({
 
 type Marks = Partial<Pick<PracticeQuestion, 'lastCorrect' | 'bookmarked'>>;
 
-function changePages(
-  queryKey: string[],
-  id: string,
-  change: (question: PracticeQuestion) => PracticeQuestion[],
-) {
+function changePages(queryKey: QueryKey, change: (items: PracticeQuestion[]) => PracticeQuestion[]) {
   queryClient.setQueriesData<QuestionPages>({ queryKey }, (held) => {
     if (!held) return undefined;
-    const pages = held.pages.map((page) => ({
-      ...page,
-      items: page.items.flatMap((question) => (question.id === id ? change(question) : question)),
-    }));
+    const pages = held.pages.map((page) => ({ ...page, items: change(page.items) }));
     // Pages that did not change are not written to the disk again.
     return replaceEqualDeep(held.pages, pages) === held.pages ? undefined : { ...held, pages };
   });
 }
 
 const changeQuestion = (id: string, marks: Marks) =>
-  changePages(QUESTIONS, id, (question) => [{ ...question, ...marks }]);
+  changePages(QUESTIONS, (items) => items.map((item) => (item.id === id ? { ...item, ...marks } : item)));
 
 function countInTopic({ topicId, lastCorrect }: OpenQuestion, right: boolean, at: string) {
   const counted = (topic: Topic): Topic => {
@@ -105,7 +98,8 @@ function countInTopic({ topicId, lastCorrect }: OpenQuestion, right: boolean, at
 }
 
 /** Right or wrong, an answer puts a due question off until another day. */
-const takeOffDueList = (id: string) => changePages(DUE_QUESTIONS, id, () => []);
+const takeOffDueList = (id: string) =>
+  changePages(DUE_QUESTIONS, (items) => items.filter((item) => item.id !== id));
 
 function countInNotebook(id: string) {
   const due = queryClient.getQueryData<QuestionPages>(DUE_QUESTIONS)?.pages.flatMap(({ items }) => items);
@@ -142,3 +136,10 @@ export function withUnsent(questions: PracticeQuestion[]): PracticeQuestion[] {
     bookmarked: marked.get(question.id) ?? question.bookmarked,
   }));
 }
+
+// What is kept for use offline must hold them too, since they may be sent while its topic is not open.
+queryClient.getQueryCache().subscribe((event) => {
+  const wasRead = event.type === 'updated' && event.action.type === 'success' && !event.action.manual;
+  if (wasRead && matchQuery({ queryKey: QUESTIONS }, event.query))
+    changePages(event.query.queryKey, withUnsent);
+});

@@ -82,12 +82,13 @@ describe.each([
     fakeApi.on(route, receipt);
     await act(async () => void queryClient.refetchQueries({ queryKey: QUESTIONS }));
     await change();
+    // The app may be closed after either step.
     for (const step of inOrder(reply, accept)) {
       step();
       await act(() => new Promise((resolve) => setTimeout(resolve, 20)));
+      const kept = queryClient.getQueryData([...QUESTIONS, 'topic', 'work', 'ahead']);
+      expect(kept.pages[0].items[0]).toMatchObject(marks);
     }
-    const [[, kept]] = queryClient.getQueriesData({ queryKey: [...QUESTIONS, 'topic', 'work', 'ahead'] });
-    expect(kept.pages[0].items[0]).toMatchObject(marks);
   });
 });
 
