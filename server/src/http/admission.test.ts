@@ -62,7 +62,8 @@ it('empties the backlog of new connections before it reads the held ones', async
   vi.useFakeTimers({ toFake: ['performance'] });
   crowd.queued = MOST_QUEUED;
   const waiting = ask('/held');
-  await expect.poll(() => crowd.arrivals).toBe(1);
+  // Not `expect.poll`, which moves the fake clock and so ends the wait for a lull.
+  await once(server, 'connection');
   const arrivalsWhenRead = once(server, 'request').then(() => crowd.arrivals);
 
   const others = Array.from({ length: 100 }, () => connect(address()));
