@@ -29,9 +29,10 @@ function refreshFigures(): void {
 
 /** Pages read before the server took a change lack it, so it is written in again once such readings have ended. */
 function keepAccepted(write: () => void): void {
-  const readings = queryClient.getQueryCache().findAll({ queryKey: QUESTIONS });
+  const queries = queryClient.getQueryCache().findAll({ queryKey: QUESTIONS });
+  const readings = queries.flatMap(({ promise }) => promise ?? []);
   write();
-  void Promise.allSettled(readings.flatMap(({ promise }) => promise ?? [])).then(write);
+  if (readings.length > 0) void Promise.allSettled(readings).then(write);
 }
 
 export const answerJobs = defineJob({
@@ -41,10 +42,7 @@ export const answerJobs = defineJob({
   onSent({ correct }, payload) {
     if (correct !== payload.correct)
       toast.info(`A question's key was corrected, so your answer counts as ${correct ? 'right' : 'wrong'}.`);
-    keepAccepted(() => {
-      takeOffDueList(payload.body.questionId);
-      changeQuestion(payload.body.questionId, { lastCorrect: correct });
-    });
+    keepAccepted(() => markAnswered(payload.body.questionId, correct));
     refreshFigures();
   },
   onRefused(error) {
@@ -97,9 +95,11 @@ function countInTopic({ topicId, lastCorrect }: OpenQuestion, right: boolean, at
   );
 }
 
-/** Right or wrong, an answer puts a due question off until another day. */
-const takeOffDueList = (id: string) =>
+function markAnswered(id: string, correct: boolean) {
+  // Right or wrong, an answer puts a due question off until another day.
   changePages(DUE_QUESTIONS, (items) => items.filter((item) => item.id !== id));
+  changeQuestion(id, { lastCorrect: correct });
+}
 
 function countInNotebook(id: string) {
   const due = queryClient.getQueryData<QuestionPages>(DUE_QUESTIONS)?.pages.flatMap(({ items }) => items);
@@ -114,8 +114,7 @@ export async function recordAnswer(question: OpenQuestion, chosenIndex: number, 
   const body = { id: randomUUID(), questionId, chosenIndex, secondsTaken, at: toIso(serverNow()) };
   const saved = answerJobs.enqueue({ body, fromTest, correct }, body.id);
   countInNotebook(questionId);
-  takeOffDueList(questionId);
-  changeQuestion(questionId, { lastCorrect: correct });
+  markAnswered(questionId, correct);
   if (!fromTest) countInTopic(question, correct, body.at);
   if (!(await saved) && answerJobs.isPending(body.id))
     toast.error('Your storage is full. Keep the app open until this answer has been sent.');
