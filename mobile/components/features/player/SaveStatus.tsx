@@ -27,14 +27,7 @@ export function SaveStatus({ attemptId }: { attemptId: string }) {
   return (
     <View className="flex-row items-center gap-1">
       <Icon icon={icon} colour={tone.colour} size={14} />
-      {/* One line always, or the question would jump at each save. */}
-      <Text
-        variant="caption"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.2}
-        className={`shrink ${tone.text}`}
-      >
+      <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.2} className={`shrink ${tone.text}`}>
         {text}
       </Text>
     </View>
